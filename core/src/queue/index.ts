@@ -1,0 +1,3 @@
+export * from './pace';
+export * from './position';
+export * from './rules';
