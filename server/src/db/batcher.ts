@@ -1,0 +1,60 @@
+import {setImmediate as nextTurn} from 'node:timers/promises';
+import {transact, type Backend, type Work} from './transact';
+
+const MAX_BATCH = 500;
+
+interface Waiting<Item, Result> {
+  item: Item;
+  resolve(result: Result): void;
+  reject(error: unknown): void;
+}
+
+/**
+ * Lets concurrent calls share a transaction, and so its locks and its one disk
+ * sync. Whatever arrives while a batch runs forms the next; a lone call waits
+ * for nothing. `run` returns one result for each item, in order.
+ */
+export function createBatcher<Item, Result>(
+  backend: Backend,
+  run: (work: Work, items: Item[]) => Promise<Result[]>,
+) {
+  const waiting: Waiting<Item, Result>[] = [];
+  let draining = false;
+
+  async function settle(batch: Waiting<Item, Result>[]) {
+    try {
+      const results = await transact(backend, work =>
+        run(
+          work,
+          batch.map(({item}) => item),
+        ),
+      );
+      results.forEach((result, index) => batch[index]?.resolve(result));
+    } catch (error) {
+      if (batch.length === 1 || backend.engine.isOutage(error)) {
+        batch.forEach(({reject}) => reject(error));
+        return;
+      }
+      // Halving finds the item at fault, and lets the others through.
+      await settle(batch.slice(0, batch.length >> 1));
+      await settle(batch.slice(batch.length >> 1));
+    }
+  }
+
+  async function drain() {
+    draining = true;
+    while (waiting.length > 0) {
+      await nextTurn();
+      await settle(waiting.splice(0, MAX_BATCH));
+    }
+    draining = false;
+  }
+
+  return (item: Item) =>
+    new Promise<Result>((resolve, reject) => {
+      waiting.push({item, resolve, reject});
+      if (!draining) {
+        void drain();
+      }
+    });
+}

@@ -1,0 +1,22 @@
+import type {Dialect, SelectQueryBuilder} from 'kysely';
+import type {Pool} from 'pg';
+
+/** Holds a query's rows until the transaction ends. Lock users first, then queues, each in id order. */
+export type Lock = <Schema, From extends keyof Schema, Result>(
+  query: SelectQueryBuilder<Schema, From, Result>,
+) => SelectQueryBuilder<Schema, From, Result>;
+
+/** All that differs between SQLite and PostgreSQL. */
+export interface Engine {
+  dialect: Dialect;
+  lock: Lock;
+  /** The transaction lost to another and was rolled back: run it again. */
+  isConflict(error: unknown): boolean;
+  /** The database is away or busy, and the caller may retry. */
+  isOutage(error: unknown): boolean;
+  /** Connections for Socket.IO's adapter, where processes can share the database. */
+  createPool?: (size: number) => Pool;
+}
+
+export const errorCode = (error: unknown): string =>
+  error instanceof Error && 'code' in error ? String(error.code) : '';

@@ -1,0 +1,42 @@
+import {PostgresDialect} from 'kysely';
+import {noop} from 'lodash-es';
+import pg from 'pg';
+import {errorCode, type Engine} from './engine';
+
+const DEADLOCK = '40P01';
+/** Socket errors, and SQLSTATE's connection, resource and shutdown classes. */
+const OUTAGE_CODE = /^(E(?!RR_)[A-Z_]+|08...|53...|57P..)$/;
+/** The driver gives these no code. */
+const OUTAGE_MESSAGE =
+  /Connection terminated|not queryable|timeout exceeded when trying to connect/;
+
+export function postgresEngine(connectionString: string): Engine {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+
+  function createPool(max: number) {
+    const pool = new pg.Pool({
+      connectionString,
+      types,
+      max,
+      connectionTimeoutMillis: 10_000,
+      keepAlive: true,
+      // A process that hangs must not hold a booth's lock against the others.
+      idle_in_transaction_session_timeout: 30_000,
+    });
+    // A lost connection fails its own query. Unheard, it would also end the process.
+    return pool
+      .on('error', noop)
+      .on('connect', client => client.on('error', noop));
+  }
+
+  return {
+    dialect: new PostgresDialect({pool: createPool(10)}),
+    // The weaker lock lets others insert rows that refer to a locked one.
+    lock: query => query.forNoKeyUpdate(),
+    isConflict: error => errorCode(error) === DEADLOCK,
+    isOutage: error =>
+      OUTAGE_CODE.test(errorCode(error)) || OUTAGE_MESSAGE.test(String(error)),
+    createPool,
+  };
+}

@@ -1,0 +1,51 @@
+import {eventSchemas, refusalSchema, routes} from '@companion/core';
+import {mapValues} from 'lodash-es';
+import {io} from 'socket.io-client';
+
+/**
+ * Calls the API over HTTP, with a method for each route in the contract:
+ * `client.joinQueue({id, body, key})` gives the reply, or `{status, reason, params}`.
+ */
+export function createClient(url, token) {
+  const call =
+    route =>
+    async ({id, body, key} = {}) => {
+      const response = await fetch(url + route.path.replace(':id', id), {
+        method: route.method,
+        headers: {
+          ...(token && {authorization: `Bearer ${token}`}),
+          ...(body !== undefined && {'content-type': 'application/json'}),
+          ...(key && {'idempotency-key': key}),
+        },
+        body: JSON.stringify(body),
+      });
+      const json = await response.json();
+      (response.ok ? route.reply : refusalSchema).parse(json);
+      return response.ok ? json : {status: response.status, ...json};
+    };
+
+  /** Connects a socket. `heard(name)` lists that event's payloads so far. */
+  async function listen() {
+    const socket = io(url, {
+      auth: {token},
+      transports: ['websocket'],
+      forceNew: true,
+      reconnection: false,
+    });
+    const events = [];
+    socket.onAny((name, payload) =>
+      events.push({name, payload: eventSchemas[name].parse(payload)}),
+    );
+    await new Promise((resolve, reject) =>
+      socket.on('connect', resolve).on('connect_error', reject),
+    );
+    return {
+      socket,
+      events,
+      heard: name =>
+        events.filter(event => event.name === name).map(event => event.payload),
+    };
+  }
+
+  return {...mapValues(routes, call), listen, token};
+}

@@ -1,0 +1,41 @@
+import {mkdtemp, rm} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {afterAll, beforeAll} from 'vitest';
+import {startDemoProvider} from '../../src/demo/provider';
+import {startServer} from '../../src/server';
+import {createFixtures} from './fixtures';
+
+/**
+ * A real server and OIDC provider for the surrounding suite, with the fixtures
+ * on it. The server's clock stands at `venue.time`, which tests move.
+ */
+export function useVenue(newDatabase = async () => ':memory:') {
+  const venue = {time: Date.parse('2027-03-06T03:00:00Z')};
+
+  beforeAll(async () => {
+    venue.provider = await startDemoProvider();
+    venue.settings = {
+      dataDir: await mkdtemp(join(tmpdir(), 'companion-')),
+      databaseUrl: await newDatabase(),
+      host: '127.0.0.1',
+      port: 0,
+      oidc: venue.provider.oidc,
+      logLevel: 'error',
+    };
+    venue.server = await startServer(venue.settings, {now: () => venue.time});
+    venue.db = venue.server.backend.db;
+    Object.assign(
+      venue,
+      createFixtures(venue.provider, () => venue.server),
+    );
+  });
+
+  afterAll(async () => {
+    await venue.server.close();
+    await venue.provider.close();
+    await rm(venue.settings.dataDir, {recursive: true});
+  });
+
+  return venue;
+}
