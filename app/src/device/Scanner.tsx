@@ -1,0 +1,64 @@
+import {useSyncExternalStore} from 'react';
+import {AppState, View} from 'react-native';
+import {
+  Camera,
+  useCameraDevice,
+  useCameraPermission,
+} from 'react-native-vision-camera';
+import {
+  useBarcodeScannerOutput,
+  type TargetBarcodeFormat,
+} from 'react-native-vision-camera-barcode-scanner';
+import type {CameraAccess, ScannerProps} from './types';
+
+// A new array would restart the camera.
+const FORMATS: TargetBarcodeFormat[] = ['qr-code'];
+
+const STATUSES = {
+  authorized: 'granted',
+  'not-determined': 'undecided',
+  denied: 'denied',
+  restricted: 'denied',
+} as const;
+
+function onAppState(handler: () => void) {
+  const subscription = AppState.addEventListener('change', handler);
+  return () => subscription.remove();
+}
+
+export function useCameraAccess(): CameraAccess {
+  const {status, hasPermission, requestPermission} = useCameraPermission();
+  const device = useCameraDevice('back');
+  return {
+    status: hasPermission && !device ? 'missing' : STATUSES[status],
+    request: requestPermission,
+  };
+}
+
+export function Scanner({active, onCode, style}: ScannerProps) {
+  const device = useCameraDevice('back');
+  const appState = useSyncExternalStore(
+    onAppState,
+    () => AppState.currentState,
+  );
+  const output = useBarcodeScannerOutput({
+    barcodeFormats: FORMATS,
+    onBarcodeScanned([code]) {
+      if (code?.rawValue && active) {
+        onCode(code.rawValue);
+      }
+    },
+    // One frame failed, and the next is on its way.
+    onError() {},
+  });
+  return device ? (
+    <Camera
+      style={style}
+      device={device}
+      isActive={active && appState === 'active'}
+      outputs={[output]}
+    />
+  ) : (
+    <View style={style} />
+  );
+}
