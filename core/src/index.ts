@@ -1,7 +1,10 @@
 export * from './auction';
 export * from './codes';
 export * from './contract';
+export * from './floor';
 export * from './language';
 export * from './money';
 export * from './queue';
+export * from './search';
 export * from './time';
+export type {Warmable} from './warming';

@@ -1,0 +1,2 @@
+export {createBoothLookup, type BoothLookup} from './boothCodes';
+export {createCircleSearch, type CircleSearch} from './circleSearch';
