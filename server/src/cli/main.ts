@@ -17,6 +17,16 @@ program
   .description('run the server')
   .action(async () => (await import('./serve')).serve());
 
+program
+  .command('import')
+  .description('load an event folder: all of it, or nothing')
+  .argument('<dir>', 'the event folder')
+  .option('--dry-run', 'show what would change, and change nothing')
+  .option('--prune', 'remove the rows that are missing from a file')
+  .action(async (dir, options) =>
+    (await import('./import')).importFolder(dir, options),
+  );
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -1,0 +1,19 @@
+const MB = 1024 * 1024;
+
+/** docs/event-folder.md states these. */
+export const LIMITS = {
+  tableBytes: 20 * MB,
+  rows: 100_000,
+  /** The header must be among this many first rows. */
+  headerRow: 20,
+  keyLength: 64,
+  lineLength: 200,
+  paragraphLength: 5000,
+  listLength: 50,
+  imageBytes: 40 * MB,
+  imagePixels: 100_000_000,
+  /** Android refuses to draw a larger bitmap. */
+  floorPixels: 25_000_000,
+};
+
+export const megabytes = (bytes: number) => `${Math.ceil(bytes / MB)} MB`;
