@@ -1,0 +1,29 @@
+/** Packages that Metro takes as ES modules or as TypeScript. */
+const UNCOMPILED = [
+  '@?react-native',
+  '@?expo',
+  '@gorhom',
+  '@notifee',
+  '@react-navigation',
+  '@reduxjs',
+  'immer',
+  'kdbush',
+  'react-redux',
+  'standard-navigation',
+  'supercluster',
+];
+
+// Expo's own fetch is a native module. With this set, tests get Node's and can call a real server.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+module.exports = {
+  preset: 'jest-expo',
+  resolver: 'react-native-worklets/jest/resolver',
+  testMatch: ['**/*.test.{ts,tsx}'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', './jest/setup.js'],
+  moduleNameMapper: {'^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src'},
+  transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
+  clearMocks: true,
+  // React Native loads lazily, so a first test also pays for compiling it.
+  testTimeout: 60_000,
+};
