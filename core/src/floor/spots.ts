@@ -31,6 +31,12 @@ const spotsNear = (cells: Cell[], point: Point): Spot[] =>
     .map(cell => ({...nearestIn(cell, point), cell}))
     .sort((a, b) => distance(a, point) - distance(b, point));
 
+/** An aisle goes on past both ends of a table; a nook between two tables does not. */
+function canWalkPast(box: Box, spot: Spot, axis: 'x' | 'y'): boolean {
+  const ends = axis === 'x' ? [box.left, box.right] : [box.top, box.bottom];
+  return ends.every(end => walkStraight(spot, {...spot, [axis]: end}));
+}
+
 /** A spot in the aisle before each side that has one, with no wall or table between. */
 function spotsAround(plan: Plan, box: Box): Spot[] {
   const centre = centreOf(box);
@@ -42,7 +48,7 @@ function spotsAround(plan: Plan, box: Box): Spot[] {
   const isServed = (spot: Spot) =>
     !overlapping(obstacles, boxAround(spot, nearestIn(box, spot))).length;
 
-  return SIDES.flatMap(({dx, dy}) => {
+  const sides = SIDES.flatMap(({dx, dy}) => {
     const before = {
       left: dx > 0 ? box.right : box.left + dx * REACH,
       top: dy > 0 ? box.bottom : box.top + dy * REACH,
@@ -55,10 +61,17 @@ function spotsAround(plan: Plan, box: Box): Spot[] {
       return [];
     }
     const back = elbowRoom(edge, dx, dy);
-    return (
-      walkStraight(edge, {x: edge.x + dx * back, y: edge.y + dy * back}) ?? edge
-    );
+    const spot =
+      walkStraight(edge, {x: edge.x + dx * back, y: edge.y + dy * back}) ??
+      edge;
+    return {spot, onAisle: canWalkPast(box, spot, dx ? 'y' : 'x')};
   });
+  const aisles = sides
+    .filter(side => side.onAisle)
+    .map(side => side.spot.cell.region);
+  return sides
+    .filter(({spot, onAisle}) => onAisle || !aisles.includes(spot.cell.region))
+    .map(side => side.spot);
 }
 
 /** Where a walk to or from a booth or place may end. */
