@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">展会伙伴</string>
+</resources>
