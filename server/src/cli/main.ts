@@ -3,6 +3,7 @@ import {program} from 'commander';
 import {config} from 'dotenv';
 import {errorCode} from '../db/engine';
 import {UsageError} from '../usageError';
+import {addOrganiserCommands} from './organiserCommands';
 
 config({quiet: true});
 
@@ -17,15 +18,7 @@ program
   .description('run the server')
   .action(async () => (await import('./serve')).serve());
 
-program
-  .command('import')
-  .description('load an event folder: all of it, or nothing')
-  .argument('<dir>', 'the event folder')
-  .option('--dry-run', 'show what would change, and change nothing')
-  .option('--prune', 'remove the rows that are missing from a file')
-  .action(async (dir, options) =>
-    (await import('./import')).importFolder(dir, options),
-  );
+addOrganiserCommands(program);
 
 try {
   await program.parseAsync();

@@ -1,15 +1,16 @@
 import {randomUUID} from 'node:crypto';
-import {mkdir, mkdtemp, readdir, rename, rm} from 'node:fs/promises';
-import {join} from 'node:path';
+import {tmpdir} from 'node:os';
 import {attachHoldings} from '../account/holdings';
 import {mediaDir} from '../catalogue/media';
 import {toJson} from '../db/columns';
 import {transact, type Backend, type Work} from '../db/transact';
+import {moveFiles, withScratchDir} from '../organiser/scratch';
 import {leaveSignal} from '../realtime/signals';
 import {FILE_NAMES, type FileName} from './files';
 import {Findings} from './findings';
 import {stagePictures} from './images';
 import {planChanges, type Changes} from './plan/changes';
+import type {Sources} from './plan/context';
 import {noteOddities, refuseOrphans} from './plan/review';
 import {toLocalText} from './read/columns';
 import {readFolder} from './read/folder';
@@ -46,11 +47,47 @@ const changesRows = (changes: Changes) =>
     [added, changed, reordered, removed].some(rows => rows.length > 0),
   );
 
-async function moveFiles(from: string, to: string) {
-  const files = await readdir(from);
-  await Promise.all(
-    files.map(file => rename(join(from, file), join(to, file))),
-  );
+type Reading = Pick<Sources, 'folder' | 'pictures' | 'findings' | 'prune'>;
+
+async function load(
+  work: Work,
+  reading: Reading,
+  dryRun: boolean,
+): Promise<ImportSummary> {
+  const {folder} = reading;
+  // A transaction that loses to another is run again.
+  const findings = reading.findings.copy();
+  const event = await holdEvent(work, dryRun);
+  const sources = {
+    ...reading,
+    findings,
+    stored: await readStored(work, folder),
+    now: work.now(),
+  };
+  const changes = planChanges(sources);
+  refuseOrphans(sources, changes);
+  await guardHoldings(work, sources, changes);
+  findings.stopOnProblems();
+  noteOddities(sources, changes);
+
+  const named = folder.days?.entries.find(day => day.event_name);
+  const name = named && toJson(toLocalText(named.event_name));
+  const differs =
+    changesRows(changes) || (name !== undefined && name !== event?.name);
+  if (differs && !dryRun) {
+    await applyChanges(work, changes);
+    await work.db
+      .updateTable('event')
+      .set({name, revision: randomUUID()})
+      .execute();
+    await attachHoldings(work.db);
+    await leaveSignal(work, 'import');
+  }
+  return {
+    tables: summariseTables(folder, changes),
+    notes: findings.notes,
+    differs,
+  };
 }
 
 /**
@@ -70,64 +107,34 @@ export async function importEvent(
 ): Promise<ImportSummary> {
   const findings = new Findings();
   const folder = await readFolder(dir, only, findings, onProgress);
-  const named = folder.days?.entries.find(day => day.event_name);
-  const name = named && toJson(toLocalText(named.event_name));
-
   const media = mediaDir(dataDir);
-  await mkdir(media, {recursive: true});
-  const staging = await mkdtemp(join(dataDir, 'importing-'));
-  try {
-    const pictures = await stagePictures(
-      folder,
-      {event: dir, media, staging},
-      findings,
-      onProgress,
-    );
 
-    onProgress('Comparing with the stored event');
-    const summary = await transact(backend, async work => {
-      const event = await holdEvent(work, dryRun);
-      const sources = {
+  const summary = await withScratchDir(
+    dryRun ? tmpdir() : dataDir,
+    async staging => {
+      const pictures = await stagePictures(
         folder,
-        pictures,
-        prune,
-        stored: await readStored(work, folder),
-        // A transaction that loses to another is run again.
-        findings: findings.copy(),
-        now: work.now(),
-      };
-      const changes = planChanges(sources);
-      refuseOrphans(sources, changes);
-      await guardHoldings(work, sources, changes);
-      sources.findings.stopOnProblems();
-      noteOddities(sources, changes);
-
-      const renamed = name !== undefined && name !== event?.name;
-      const differs = renamed || changesRows(changes);
-      if (!dryRun) {
-        await moveFiles(staging, media);
-      }
-      if (!dryRun && differs) {
-        await applyChanges(work, changes);
-        await work.db
-          .updateTable('event')
-          .set({name, revision: randomUUID()})
-          .execute();
-        await attachHoldings(work.db);
-        await leaveSignal(work, 'import');
-      }
-      return {
-        tables: summariseTables(folder, changes),
-        notes: sources.findings.notes,
-        differs,
-      };
-    });
-    if (!dryRun && (folder.tickets || folder.staff)) {
-      // Again, for anyone whose first sign-in overlapped the transaction.
-      await attachHoldings(backend.db);
-    }
-    return summary;
-  } finally {
-    await rm(staging, {recursive: true});
+        {event: dir, media, staging},
+        findings,
+        onProgress,
+      );
+      onProgress('Comparing with the stored event');
+      return transact(backend, async work => {
+        const loaded = await load(
+          work,
+          {folder, pictures, findings, prune},
+          dryRun,
+        );
+        if (!dryRun) {
+          await moveFiles(staging, media);
+        }
+        return loaded;
+      });
+    },
+  );
+  if (!dryRun && (folder.tickets || folder.staff)) {
+    // Again, for anyone whose first sign-in overlapped the transaction.
+    await attachHoldings(backend.db);
   }
+  return summary;
 }

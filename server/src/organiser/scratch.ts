@@ -1,0 +1,24 @@
+import {mkdir, mkdtemp, readdir, rename, rm} from 'node:fs/promises';
+import {join} from 'node:path';
+
+/** Lends a private folder. What is made there can be moved into `parent` in one step. */
+export async function withScratchDir<Result>(
+  parent: string,
+  run: (dir: string) => Promise<Result>,
+): Promise<Result> {
+  await mkdir(parent, {recursive: true});
+  const dir = await mkdtemp(join(parent, '.companion-'));
+  try {
+    return await run(dir);
+  } finally {
+    await rm(dir, {recursive: true});
+  }
+}
+
+export async function moveFiles(from: string, to: string) {
+  await mkdir(to, {recursive: true});
+  const files = await readdir(from);
+  await Promise.all(
+    files.map(file => rename(join(from, file), join(to, file))),
+  );
+}
