@@ -6,6 +6,8 @@ import {queueCardSchema, queueStateSchema} from './queue';
 /** Socket.IO events that every connection hears. */
 const publicEvents = {
   'queue:update': queueStateSchema,
+  /** Several queues whose length or settings changed together: take each as a `queue:update`. */
+  'queues:update': z.array(queueStateSchema),
   'lot:update': lotUpdateSchema,
   /** The organiser imported or announced something: refetch, with jitter. */
   'content:update': z.object({topic: z.enum(['event', 'news'])}),

@@ -32,7 +32,9 @@ export async function eraseAccount(work: Work, subject: string) {
     .set({userId: null, subject: null, email: null, deskManaged: 1})
     .where('userId', '=', id)
     .execute();
-  await db.deleteFrom('grants').where('userId', '=', id).execute();
+  for (const table of ['grants', 'replies'] as const) {
+    await db.deleteFrom(table).where('userId', '=', id).execute();
+  }
   // A row can name this person and yet belong to another account, or to none.
   for (const [by, value] of [
     ['subject', subject],

@@ -23,6 +23,11 @@ function presentCircle(row: Row<'circles'>): Circle {
   };
 }
 
+/** Changes with every import. */
+export const readRevision = async (db: Db) =>
+  (await db.selectFrom('event').select('revision').executeTakeFirst())
+    ?.revision ?? '';
+
 /** All that only an import changes. Live queue figures stay out, so that it can be cached. */
 export async function readCatalogue(db: Db): Promise<Catalogue> {
   const [event, days, halls, booths, places, circles] = await Promise.all([

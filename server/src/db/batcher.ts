@@ -2,6 +2,7 @@ import {setImmediate as nextTurn} from 'node:timers/promises';
 import {transact, type Backend, type Work} from './transact';
 
 const MAX_BATCH = 500;
+const ANSWERS_A_TURN = 6;
 
 interface Waiting<Item, Result> {
   item: Item;
@@ -21,6 +22,16 @@ export function createBatcher<Item, Result>(
   const waiting: Waiting<Item, Result>[] = [];
   let draining = false;
 
+  /** Answering a few at a time lets a remote database get on with the next batch meanwhile. */
+  async function answer(batch: Waiting<Item, Result>[], results: Result[]) {
+    for (const [index, result] of results.entries()) {
+      batch[index]?.resolve(result);
+      if (backend.engine.isRemote && (index + 1) % ANSWERS_A_TURN === 0) {
+        await nextTurn();
+      }
+    }
+  }
+
   async function settle(batch: Waiting<Item, Result>[]) {
     try {
       const results = await transact(backend, work =>
@@ -29,7 +40,7 @@ export function createBatcher<Item, Result>(
           batch.map(({item}) => item),
         ),
       );
-      results.forEach((result, index) => batch[index]?.resolve(result));
+      void answer(batch, results);
     } catch (error) {
       if (batch.length === 1 || backend.engine.isOutage(error)) {
         batch.forEach(({reject}) => reject(error));

@@ -1,6 +1,6 @@
 import {Outbox, type Message} from '../realtime/outbox';
 import type {Database} from './database';
-import type {Lock} from './engine';
+import type {InsertAll, Lock} from './engine';
 import type {Db} from './tables';
 
 /** What every domain runs on. */
@@ -13,6 +13,7 @@ export interface Backend extends Database {
 export interface Work {
   db: Db;
   lock: Lock;
+  insertAll: InsertAll;
   now(): number;
   outbox: Outbox;
 }
@@ -29,7 +30,15 @@ export async function transact<Result>(
     try {
       const result = await backend.db
         .transaction()
-        .execute(db => run({db, lock: engine.lock, now, outbox}));
+        .execute(db =>
+          run({
+            db,
+            lock: engine.lock,
+            insertAll: engine.insertAllIn(db),
+            now,
+            outbox,
+          }),
+        );
       backend.deliver(outbox.messages);
       return result;
     } catch (error) {

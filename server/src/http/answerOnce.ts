@@ -97,8 +97,6 @@ export async function answerOnce<C extends Call>(
   const replies = fresh.flatMap(({call: {key, fingerprint}, user, answer}) =>
     key ? {userId: user.id, key, fingerprint, createdAt, ...answer} : [],
   );
-  if (replies.length > 0) {
-    await work.db.insertInto('replies').values(replies).execute();
-  }
+  await work.insertAll('replies', replies);
   return answers;
 }

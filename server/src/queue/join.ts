@@ -1,14 +1,13 @@
-import {randomUUID} from 'node:crypto';
 import {
   isInLine,
   joinRefusal,
   queueDayStart,
-  queueLength,
   Refusal,
   statusInLine,
   type QueueCard,
 } from '@companion/core';
 import {groupBy, uniq} from 'lodash-es';
+import {risingId} from '../db/columns';
 import type {Work} from '../db/transact';
 import {newCode} from '../scans/codes';
 import {cardState, IN_LINE, tellHolders, type CardRow} from './cards';
@@ -66,7 +65,7 @@ function issueCard(queue: Queue, userId: string, now: number): CardRow {
   const number = ++queue.lastIssued;
   queue.lastJoinAt = now;
   return {
-    id: randomUUID(),
+    id: risingId(),
     userId,
     boothId: queue.boothId,
     number,
@@ -101,9 +100,6 @@ export async function joinQueues(
     work,
     boothIds.filter(id => !queues.has(id)),
   );
-  const idle = new Set(
-    [...queues.values()].filter(queue => queueLength(queue) === 0),
-  );
 
   const now = work.now();
   const issued: CardRow[] = [];
@@ -127,9 +123,8 @@ export async function joinQueues(
   });
 
   if (issued.length > 0) {
-    await work.db.insertInto('queueCards').values(issued).execute();
-    // Staff at an idle booth are waiting to hear of the first arrival.
-    await saveQueues(work, [...joined], queue => idle.has(queue));
+    await work.insertAll('queueCards', issued);
+    await saveQueues(work, [...joined], 'soon');
   }
   const cards = await tellHolders(work, [...joined], issued);
   let next = 0;

@@ -48,6 +48,20 @@ export const presentQueue = (queue: Queue): QueueState => ({
   version: queue.version,
 });
 
+/** Differs after any change to any queue, since versions only rise. */
+export async function readQueuesRevision(db: Db): Promise<string> {
+  return JSON.stringify(
+    await db
+      .selectFrom('queues')
+      .select(eb => [
+        eb.fn.countAll().as('count'),
+        eb.fn.sum('version').as('versions'),
+        eb.selectFrom('event').select('revision').as('imported'),
+      ])
+      .executeTakeFirst(),
+  );
+}
+
 const LIVE_COLUMNS = [
   'queueOpen',
   'nowServing',
@@ -59,15 +73,15 @@ const LIVE_COLUMNS = [
   'version',
 ] as const;
 
-/** Writes locked queues under new versions, and tells everyone: at once for those that are `urgent`. */
+/** Writes locked queues under new versions, and tells everyone: `now` if the served number has moved. */
 export async function saveQueues(
   {db, outbox}: Work,
   queues: Queue[],
-  urgent: (queue: Queue) => boolean,
+  tell: 'now' | 'soon',
 ) {
   for (const queue of queues) {
     queue.version++;
-    if (urgent(queue)) {
+    if (tell === 'now') {
       outbox.toEveryone('queue:update', presentQueue(queue));
     } else {
       outbox.toEveryoneSoon(presentQueue(queue));
@@ -96,7 +110,7 @@ export async function saveQueues(
 }
 
 export const saveQueue = (work: Work, queue: Queue, tell: 'now' | 'soon') =>
-  saveQueues(work, [queue], () => tell === 'now');
+  saveQueues(work, [queue], tell);
 
 /** After an import has added or changed these booths: a new one gets a closed queue, the others a new version. */
 export async function refreshQueues({db}: Work, boothIds: string[]) {

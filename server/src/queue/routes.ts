@@ -4,6 +4,7 @@ import {createBatcher} from '../db/batcher';
 import type {Work} from '../db/transact';
 import {answerOnce, type Call, type Caller} from '../http/answerOnce';
 import {callOf, sendAnswer, type Api} from '../http/api';
+import {cachedReply} from '../http/cached';
 import {missing} from '../http/missing';
 import {logScan} from '../scans/log';
 import {advance, serve, skipNoShow} from './calling';
@@ -16,6 +17,7 @@ import {lockQueue} from './lock';
 import {
   loadQueues,
   presentQueue,
+  readQueuesRevision,
   saveQueue,
   selectQueues,
   type Queue,
@@ -40,8 +42,13 @@ const atConsole =
 export function queueRoutes(api: Api) {
   const {backend} = api;
 
-  api.public(routes.queues, async () =>
-    (await loadQueues(selectQueues(backend.db))).map(presentQueue),
+  api.custom(
+    routes.queues,
+    cachedReply({
+      revision: () => readQueuesRevision(backend.db),
+      read: async () =>
+        (await loadQueues(selectQueues(backend.db))).map(presentQueue),
+    }),
   );
 
   api.read(routes.myCards, user => readCards(backend, user.id));
@@ -88,7 +95,7 @@ export function queueRoutes(api: Api) {
         saveQueue(
           work,
           Object.assign(queue, {queueOpen: open, lastNumber}),
-          'now',
+          'soon',
         ),
     ),
   );

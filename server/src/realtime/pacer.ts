@@ -1,38 +1,58 @@
-import type {QueueState} from '@companion/core';
+import {
+  setImmediate as nextTurn,
+  setTimeout as sleep,
+} from 'node:timers/promises';
 
-const MIN_REST_MS = 25;
-/** Resting this many times as long as a broadcast took keeps them to a tenth of the processor. */
-const REST_RATIO = 9;
+/** Work this short needs no rest after it. */
+const BRIEF_MS = 10;
+
+interface Pacing<State> {
+  /** How long to rest after a broadcast, as a multiple of the time that it took. */
+  restRatio: number;
+  /** How long a change waits for others to go with it. */
+  gatherMs: number;
+  /** How many states one broadcast carries. */
+  atOnce: number;
+  broadcast(states: State[]): void;
+}
 
 /**
- * Sends each queue's latest state in turn. Without it, 5,000 joins heard by
- * 5,000 phones would be 25 million messages.
+ * Holds broadcasts to a share of the processor, by sending only the latest
+ * state of whatever changed meanwhile. Without it, 5,000 joins heard by 5,000
+ * phones would be 25 million messages.
  */
-export function createPacer(broadcast: (queue: QueueState) => void) {
-  const pending = new Map<string, QueueState>();
-  let timer: NodeJS.Timeout | undefined;
+export function createPacer<State extends {version: number}>({
+  restRatio,
+  gatherMs,
+  atOnce,
+  broadcast,
+}: Pacing<State>) {
+  const pending = new Map<string, State>();
+  let running = false;
 
-  function sendOne() {
-    const [queue] = pending.values();
-    timer = undefined;
-    if (queue) {
-      pending.delete(queue.boothId);
+  async function run() {
+    running = true;
+    while (pending.size > 0) {
+      // Even with nothing to gather, private events and the caller's reply leave first.
+      await (gatherMs > 0 ? sleep(gatherMs) : nextTurn());
+      const due = [...pending].slice(0, atOnce);
+      due.forEach(([key]) => pending.delete(key));
       const start = performance.now();
-      broadcast(queue);
-      timer = setTimeout(
-        sendOne,
-        Math.max(MIN_REST_MS, (performance.now() - start) * REST_RATIO),
-      );
+      broadcast(due.map(([, state]) => state));
+      const took = performance.now() - start;
+      if (took > BRIEF_MS) {
+        await sleep(took * restRatio, null, {ref: false});
+      }
     }
+    running = false;
   }
 
-  return {
-    add(queue: QueueState) {
-      if (queue.version > (pending.get(queue.boothId)?.version ?? -1)) {
-        pending.set(queue.boothId, queue);
-      }
-      timer ??= setTimeout(sendOne, MIN_REST_MS);
-    },
-    stop: () => clearTimeout(timer),
+  return (key: string, state: State) => {
+    if (state.version > (pending.get(key)?.version ?? -1)) {
+      pending.set(key, state);
+    }
+    if (!running) {
+      void run();
+    }
   };
 }

@@ -1,16 +1,22 @@
 import {Refusal} from '@companion/core';
 import {createAdapter} from '@socket.io/postgres-adapter';
 import type {FastifyInstance} from 'fastify';
-import {partition} from 'lodash-es';
 import {Server, type Socket} from 'socket.io';
 import {requireUser} from '../account/users';
 import type {AccountService} from '../auth/accountService';
 import type {Database} from '../db/database';
 import {toRefusal} from '../http/errors';
+import {createDelivery} from './delivery';
 import type {Message} from './outbox';
-import {createPacer} from './pacer';
 
 const EXPIRY_CHECK_MS = 15_000;
+const NOTIFY_LIMIT = 8000;
+
+/** What is too long for a NOTIFY goes through a table, and the adapter copies bytes far faster than it encodes objects. */
+function pack(messages: Message[]) {
+  const json = JSON.stringify(messages);
+  return json.length > NOTIFY_LIMIT ? Buffer.from(json) : json;
+}
 
 export type Sockets = ReturnType<typeof openSockets>;
 
@@ -32,7 +38,6 @@ export function openSockets(
       }),
     );
   }
-  const pacer = createPacer(queue => io.local.emit('queue:update', queue));
 
   async function admit(socket: Socket) {
     const {token} = socket.handshake.auth;
@@ -66,37 +71,17 @@ export function openSockets(
     }
   }, EXPIRY_CHECK_MS);
 
-  function send(message: Message) {
-    switch (message.to) {
-      case 'user':
-        // Socket.IO would encode the event even for an empty room.
-        if (io.sockets.adapter.rooms.has(message.userId)) {
-          io.local.to(message.userId).emit(message.event, message.payload);
-        }
-        return;
-      case 'everyone':
-        return void io.local.emit(message.event, message.payload);
-      case 'everyone-soon':
-        return pacer.add(message.queue);
-      case 'disconnect':
-        return io.local.in(message.userId).disconnectSockets(true);
-    }
-  }
-
-  /** To this process's phones. The people concerned hear before the crowd. */
-  function deliverHere(messages: Message[]) {
-    partition(messages, message => message.to === 'user')
-      .flat()
-      .forEach(send);
-  }
-  io.on('outbox', deliverHere);
+  const deliverHere = createDelivery(io);
+  io.on('outbox', (packed: string | Uint8Array) =>
+    deliverHere(JSON.parse(Buffer.from(packed).toString())),
+  );
 
   return {
     deliverHere,
     /** To every process's phones, with one message between processes for the whole transaction. */
     deliver(messages: Message[]) {
       if (pool && messages.length > 0) {
-        io.serverSideEmit('outbox', messages);
+        io.serverSideEmit('outbox', pack(messages));
       }
       deliverHere(messages);
     },
@@ -104,7 +89,6 @@ export function openSockets(
     dropPhones: () => void io.engine.close(),
     async close() {
       clearInterval(expiryCheck);
-      pacer.stop();
       await io.sockets.adapter.close();
       await pool?.end();
     },

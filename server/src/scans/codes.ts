@@ -2,15 +2,17 @@ import {randomInt} from 'node:crypto';
 
 /** No 0, 1, I or O: staff sometimes type a code from a cracked screen. */
 const ALPHABET = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
-const LENGTH = 12;
-const GROUP = 4;
+const GROUP_VALUES = ALPHABET.length ** 4;
+const TICK_MS = 100;
 
-/** Sixty random bits, as `Q-7KQ4-M2XD-9HBT`. Q marks a queue card, P a prize claim. */
-export function newCode(prefix: 'Q' | 'P'): string {
-  let code: string = prefix;
-  for (let index = 0; index < LENGTH; index++) {
-    code +=
-      (index % GROUP === 0 ? '-' : '') + ALPHABET[randomInt(ALPHABET.length)];
-  }
-  return code;
-}
+const group = (value: number) =>
+  [15, 10, 5, 0].map(shift => ALPHABET[(value >> shift) & 31]).join('');
+const randomGroup = () => group(randomInt(GROUP_VALUES));
+
+/**
+ * `Q-7KQ4-M2XD-9HBT`. Q marks a queue card, P a prize claim. The first group
+ * follows the clock, which keeps a rush's codes on one index page. The other
+ * two are forty random bits, and only staff can try a guess.
+ */
+export const newCode = (prefix: 'Q' | 'P'): string =>
+  `${prefix}-${group((Date.now() / TICK_MS) % GROUP_VALUES)}-${randomGroup()}-${randomGroup()}`;

@@ -1,8 +1,8 @@
-import {execFile} from 'node:child_process';
+import {execFile, spawnSync} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
-import {existsSync, readdirSync} from 'node:fs';
-import {chown, mkdtemp, rm} from 'node:fs/promises';
+import {existsSync, readdirSync, rmSync} from 'node:fs';
+import {chown, mkdtemp} from 'node:fs/promises';
 import {createServer, type AddressInfo} from 'node:net';
 import {tmpdir} from 'node:os';
 import {delimiter, join} from 'node:path';
@@ -11,6 +11,7 @@ import pg from 'pg';
 
 const DEBIAN_ROOT = '/usr/lib/postgresql';
 const NOBODY = 65534;
+const STOP = ['-w', '-m', 'immediate', 'stop'];
 
 export function findPostgres() {
   const debian = existsSync(DEBIAN_ROOT)
@@ -58,7 +59,14 @@ export async function startPostgres(bin = findPostgres()) {
       `-p ${port} -h 127.0.0.1 -k ""`,
       'start',
     );
-  const stop = () => run('pg_ctl', '-w', '-m', 'immediate', 'stop');
+  const stop = () => run('pg_ctl', ...STOP);
+  // Synchronous, so that it can also run as the process exits.
+  const remove = () => {
+    process.off('exit', remove);
+    spawnSync(join(bin, 'pg_ctl'), ['-D', dir, ...STOP], {cwd: dir, ...owner});
+    rmSync(dir, {recursive: true, force: true});
+  };
+  process.on('exit', remove);
 
   await run(
     'initdb',
@@ -76,10 +84,7 @@ export async function startPostgres(bin = findPostgres()) {
     url: `postgres://postgres@127.0.0.1:${port}`,
     start,
     stop,
-    async remove() {
-      await stop();
-      await rm(dir, {recursive: true, force: true});
-    },
+    remove,
   };
 }
 

@@ -213,7 +213,9 @@ const messageTables = (schema: Schema) => [
     .addColumn('silent', 'smallint', required)
     .addColumn('readAt', 'bigint')
     .addPrimaryKeyConstraint('notifications_key', ['userId', 'id']),
-  dated(personal(schema.createTable('replies')))
+  dated(schema.createTable('replies'))
+    // A reference would be checked on every join, though the user's row is locked.
+    .addColumn('userId', 'text', required)
     .addColumn('key', 'text', required)
     .addColumn('fingerprint', 'text', required)
     .addColumn('status', 'integer', required)
