@@ -1,0 +1,139 @@
+import type {EventPayload} from '@companion/core';
+import random from 'lodash/random';
+import {AppState} from 'react-native';
+import {floorImages} from '../../src/device/floorImages';
+import {onConnectivity} from '../../src/device/network';
+import type {AppThunk} from '../../store';
+import {selectUser} from '../account/slice';
+import {selectCatalogue} from '../catalogue/slice';
+import {catchUp, reloadTopic} from './catchUp';
+import {selectIsLive, statusChanged, synced} from './slice';
+import {openSocket} from './socket';
+
+const FIRST_POLL_MS = 2000;
+const SLOWEST_POLL_MS = 20_000;
+/** A whole hall hears of an import or an announcement in the same instant. */
+const CROWD_SPREAD_MS = 5000;
+
+/**
+ * Keeps the cache current until the returned function is called: by socket,
+ * with a catch-up after each gap, and by polling while the socket is down.
+ */
+export const stayCurrent = (): AppThunk<() => void> => (dispatch, getState) => {
+  const socket = openSocket(dispatch, selectUser(getState()) !== null);
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let pollMs = FIRST_POLL_MS;
+  let stopped = false;
+
+  function syncIn(delayMs: number) {
+    if (!stopped) {
+      timer ??= setTimeout(sync, delayMs);
+    }
+  }
+
+  function poll() {
+    syncIn(random(pollMs / 2, pollMs));
+  }
+
+  function report(live: boolean) {
+    if (!stopped) {
+      dispatch(statusChanged(live ? 'live' : 'lost'));
+    }
+  }
+
+  const keepFloors = () =>
+    floorImages
+      .keep(selectCatalogue(getState())?.halls.map(hall => hall.imageUrl) ?? [])
+      .then(
+        () => true,
+        () => false,
+      );
+
+  async function sync() {
+    clearTimeout(timer);
+    timer = undefined;
+    const {id} = socket;
+    let reached = false;
+    const caughtUp = await dispatch(
+      catchUp(() => {
+        reached = true;
+        // On another connection than this one began with, a later catch-up has the say.
+        if (socket.id === id) {
+          report(socket.connected);
+        }
+        // A socket that the server dropped or refused waits for us. The token has now been renewed.
+        if (!socket.active && !stopped) {
+          socket.connect();
+        }
+      }),
+    );
+    if (!reached && socket.id === id) {
+      report(false);
+    }
+    if (caughtUp && (await keepFloors()) && socket.connected) {
+      pollMs = FIRST_POLL_MS;
+    } else {
+      pollMs = Math.min(pollMs * 2, SLOWEST_POLL_MS);
+      poll();
+    }
+  }
+
+  /** Skips whatever is left of the backoff. */
+  function wake() {
+    if (socket.connected) {
+      void sync();
+    } else {
+      socket.disconnect().connect();
+    }
+  }
+
+  function lose() {
+    report(false);
+    poll();
+  }
+
+  const noteLife = () =>
+    selectIsLive(getState()) && dispatch(synced(Date.now()));
+  socket
+    .on('connect', sync)
+    .on('disconnect', lose)
+    .on('connect_error', lose)
+    .on('content:update', () => syncIn(random(CROWD_SPREAD_MS)))
+    .on('me:update', ({topic}: EventPayload<'me:update'>) =>
+      dispatch(reloadTopic(topic)).catch(poll),
+    )
+    .onAny(noteLife);
+  socket.io.on('ping', noteLife);
+  poll();
+  const patience = setTimeout(
+    () => report(selectIsLive(getState())),
+    FIRST_POLL_MS,
+  );
+
+  let hadNetwork = true;
+  const foreground = AppState.addEventListener(
+    'change',
+    state => state === 'active' && wake(),
+  );
+  const subscriptions = [
+    () => foreground.remove(),
+    onConnectivity(hasNetwork => {
+      if (!hasNetwork) {
+        socket.disconnect();
+        void sync();
+      } else if (!hadNetwork) {
+        wake();
+      }
+      hadNetwork = hasNetwork;
+    }),
+  ];
+
+  return () => {
+    stopped = true;
+    clearTimeout(timer);
+    clearTimeout(patience);
+    subscriptions.forEach(unsubscribe => unsubscribe());
+    socket.disconnect();
+    dispatch(statusChanged('starting'));
+  };
+};

@@ -1,0 +1,43 @@
+import type {QueueState} from '@companion/core';
+import {createSlice} from '@reduxjs/toolkit';
+import type {RootState} from '../../store';
+import {heard} from '../../store/actions';
+import {timingOf} from '../../store/api';
+import {createLedger, type Ledger} from '../../store/ledger';
+import {selectBooth} from '../catalogue/slice';
+import {queueApi} from './api';
+import {cardArrived} from './cardsSlice';
+
+const ledger = createLedger<QueueState>(
+  queue => queue.boothId,
+  queue => queue.version,
+);
+const initialState: {byBooth: Ledger<QueueState>} = {byBooth: {}};
+
+export const queuesSlice = createSlice({
+  name: 'queues',
+  initialState,
+  reducers: {},
+  extraReducers: builder =>
+    builder
+      .addCase(heard['queue:update'], ({byBooth}, action) =>
+        ledger.put(byBooth, action.payload, timingOf(action)),
+      )
+      .addMatcher(cardArrived, ({byBooth}, action) =>
+        ledger.put(byBooth, action.payload.queue, timingOf(action)),
+      )
+      .addMatcher(
+        queueApi.endpoints.queues.matchFulfilled,
+        ({byBooth}, action) =>
+          ledger.replace(byBooth, action.payload, timingOf(action)),
+      ),
+});
+
+/** Undefined for a booth that runs no queue. The object changes only when that queue does. */
+export const selectQueue = (
+  state: RootState,
+  boothId = '',
+): QueueState | undefined =>
+  selectBooth(state, boothId)?.queueEnabled
+    ? state.queues.byBooth[boothId]?.item
+    : undefined;

@@ -1,0 +1,131 @@
+import {
+  IDEMPOTENCY_HEADER,
+  refusalSchema,
+  SERVER_TIME_HEADER,
+  type Route,
+} from '@companion/core';
+import {
+  fetchBaseQuery,
+  type BaseQueryApi,
+  type BaseQueryFn,
+} from '@reduxjs/toolkit/query';
+import {settings} from '../src/device/settings';
+import {clockCompared, signedOut} from './actions';
+import {failure, type Failure} from './failure';
+import {accessToken} from './tokens';
+
+const TIMEOUT_MS = 15_000;
+
+export interface Call {
+  route: Route;
+  id?: string;
+  body?: unknown;
+  /** The idempotency key of a write. */
+  key?: string;
+  /** The version that the phone holds. The reply is null if it is still current. */
+  unlessVersion?: string;
+}
+
+/** On the phone's clock. */
+export interface Timing {
+  askedAt: number;
+  heardAt: number;
+}
+
+type Outcome = {data: unknown; error?: undefined} | {error: Failure};
+
+const http = fetchBaseQuery({baseUrl: settings.apiUrl});
+
+async function exchange(
+  {route, id = '', body, key, unlessVersion}: Call,
+  token: string | undefined,
+  deadline: number,
+  context: BaseQueryApi,
+): Promise<Outcome> {
+  const sentAt = Date.now();
+  const {data, error, meta} = await http(
+    {
+      url: route.path.replace(':id', encodeURIComponent(id)),
+      method: route.method,
+      body,
+      headers: {
+        authorization: token && `Bearer ${token}`,
+        [IDEMPOTENCY_HEADER]: key,
+        'if-none-match': unlessVersion && `"${unlessVersion}"`,
+      },
+      timeout: Math.max(1, deadline - sentAt),
+    },
+    context,
+    {},
+  );
+
+  const serverTime = Number(meta?.response?.headers.get(SERVER_TIME_HEADER));
+  const cutShort = typeof error?.status === 'string';
+  if (!serverTime || cutShort) {
+    // Whatever answered, if anything did, was a proxy or a captive portal.
+    const timedOut =
+      error?.status === 'TIMEOUT_ERROR' || Date.now() >= deadline;
+    const proxyFailed = (meta?.response?.status ?? 0) >= 500;
+    return {
+      error: failure(
+        timedOut ? 'timeout' : proxyFailed ? 'unavailable' : 'offline',
+      ),
+    };
+  }
+  context.dispatch(
+    clockCompared({
+      atLeast: serverTime - Date.now(),
+      atMost: serverTime - sentAt,
+    }),
+  );
+
+  if (error?.status === 304) {
+    return {data: null};
+  }
+  if (error) {
+    return {
+      error:
+        refusalSchema.safeParse(error.data).data ?? failure('server_error'),
+    };
+  }
+  const reply = route.reply.safeParse(data);
+  return reply.success ? {data: reply.data} : {error: failure('server_error')};
+}
+
+async function exchangeSignedIn(
+  call: Call,
+  deadline: number,
+  context: BaseQueryApi,
+  rejected?: string,
+): Promise<Outcome> {
+  const token = await accessToken(rejected).catch(() => undefined);
+  if (token === undefined) {
+    return {error: failure('offline')};
+  }
+  const outcome =
+    token === null
+      ? {error: failure('unauthenticated')}
+      : await exchange(call, token, deadline, context);
+  if (token === null || outcome.error?.reason === 'no_account') {
+    context.dispatch(signedOut({expired: true}));
+  } else if (outcome.error?.reason === 'unauthenticated' && !rejected) {
+    return exchangeSignedIn(call, deadline, context, token);
+  }
+  return outcome;
+}
+
+/** Makes one call of the contract, and checks its reply. */
+export const baseQuery: BaseQueryFn<
+  Call,
+  unknown,
+  Failure,
+  object,
+  Timing
+> = async (call, context) => {
+  const askedAt = Date.now();
+  const deadline = askedAt + TIMEOUT_MS;
+  const outcome = await (call.route.access === 'public'
+    ? exchange(call, undefined, deadline, context)
+    : exchangeSignedIn(call, deadline, context));
+  return {...outcome, meta: {askedAt, heardAt: Date.now()}};
+};
