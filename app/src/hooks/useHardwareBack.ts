@@ -1,0 +1,19 @@
+import {useEffect} from 'react';
+import {BackHandler, Platform} from 'react-native';
+
+/** Takes Android's Back for as long as there is a handler. */
+export function useHardwareBack(handler: (() => void) | null) {
+  useEffect(() => {
+    if (!handler || Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        handler();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [handler]);
+}

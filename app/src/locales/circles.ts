@@ -1,0 +1,88 @@
+import {defineTexts} from './defineTexts';
+
+export const circles = defineTexts({
+  search: {
+    en: 'Name, booth or tag',
+    th: 'ชื่อ บูท หรือแท็ก',
+    ja: '名前・ブース・タグ',
+    'zh-Hans': '名称、摊位或标签',
+    'zh-Hant': '名稱、攤位或標籤',
+  },
+  searchLabel: {
+    en: 'Search Circles',
+    th: 'ค้นหาเซอร์เคิล',
+    ja: 'サークルを検索',
+    'zh-Hans': '搜索社团',
+    'zh-Hant': '搜尋社團',
+  },
+  favouritesOnly: {
+    en: 'Favourites only',
+    th: 'เฉพาะรายการโปรด',
+    ja: 'お気に入りのみ',
+    'zh-Hans': '仅看收藏',
+    'zh-Hant': '僅看收藏',
+  },
+  queueOpen: {
+    en: 'Queue open',
+    th: 'เปิดรับคิว',
+    ja: '整理券受付中',
+    'zh-Hans': '可排队',
+    'zh-Hant': '可排隊',
+  },
+  noMatch: {
+    en: 'No Circles match',
+    th: 'ไม่พบเซอร์เคิลที่ตรงกัน',
+    ja: '該当するサークルはありません',
+    'zh-Hans': '没有匹配的社团',
+    'zh-Hant': '沒有符合的社團',
+  },
+  noMatchHint: {
+    en: 'Try fewer letters or a booth code.',
+    th: 'ลองพิมพ์ให้สั้นลงหรือใช้รหัสบูท',
+    ja: '文字数を減らすか、ブース番号をお試しください。',
+    'zh-Hans': '试试更短的关键词或摊位号。',
+    'zh-Hant': '試試更短的關鍵字或攤位號。',
+  },
+  showAll: {
+    en: 'Show all Circles',
+    th: 'แสดงเซอร์เคิลทั้งหมด',
+    ja: 'すべてのサークルを表示',
+    'zh-Hans': '显示全部社团',
+    'zh-Hant': '顯示全部社團',
+  },
+  favourite: {
+    en: 'Favourite',
+    th: 'รายการโปรด',
+    ja: 'お気に入り',
+    'zh-Hans': '收藏',
+    'zh-Hant': '收藏',
+  },
+  favouriteNamed: {
+    en: 'Favourite {{name}}',
+    th: 'รายการโปรด {{name}}',
+    ja: '{{name}}をお気に入りに追加',
+    'zh-Hans': '收藏{{name}}',
+    'zh-Hant': '收藏{{name}}',
+  },
+  about: {
+    en: 'About',
+    th: 'เกี่ยวกับ',
+    ja: '紹介',
+    'zh-Hans': '简介',
+    'zh-Hant': '簡介',
+  },
+  where: {
+    en: 'Booth',
+    th: 'บูท',
+    ja: 'ブース',
+    'zh-Hans': '摊位',
+    'zh-Hant': '攤位',
+  },
+  links: {
+    en: 'Links',
+    th: 'ลิงก์',
+    ja: 'リンク',
+    'zh-Hans': '链接',
+    'zh-Hant': '連結',
+  },
+});

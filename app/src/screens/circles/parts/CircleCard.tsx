@@ -1,0 +1,87 @@
+import type {Circle} from '@companion/core';
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useBoothsOf, useHall} from '../../../../data/catalogue/hooks';
+import {useText} from '../../../hooks/useText';
+import {space, TOUCH} from '../../../theme';
+import {Card, Fill, Pill, Row, Text, Thumbnail} from '../../../ui';
+import {QueuePill} from '../../queue/parts/QueuePill';
+import {FavouriteStar} from './FavouriteStar';
+
+export const CircleCard = memo(function Listed({circle}: {circle: Circle}) {
+  const {t, local, nameOf} = useText();
+  const navigation = useNavigation();
+  const booths = useBoothsOf(circle);
+  const hall = useHall(booths[0]?.hall);
+  const name = nameOf(circle);
+  const details = [
+    ...(name === circle.name ? [] : [circle.name]),
+    ...circle.tags,
+  ];
+  return (
+    <View>
+      <Card
+        onPress={() => navigation.navigate('Circle', {circleId: circle.id})}>
+        {hall && (
+          <Row style={styles.top}>
+            <Pill
+              icon="map-marker"
+              tone="accent"
+              label={booths.map(booth => booth.code).join(', ')}
+            />
+            <Text
+              variant="caption"
+              ink="quiet"
+              numberOfLines={1}
+              style={styles.hall}>
+              {local(hall.name)}
+            </Text>
+          </Row>
+        )}
+        <Row>
+          <Thumbnail path={circle.thumbnailUrl} />
+          <Fill style={styles.words}>
+            <Text variant="strong" numberOfLines={2}>
+              {name}
+            </Text>
+            <Row wrap gap="xs" style={styles.footer}>
+              <Text
+                variant="small"
+                ink="quiet"
+                numberOfLines={1}
+                style={styles.details}>
+                {details.join(' · ')}
+              </Text>
+              {booths.map(
+                booth =>
+                  booth.queueEnabled && (
+                    <QueuePill key={booth.id} boothId={booth.id} />
+                  ),
+              )}
+            </Row>
+          </Fill>
+        </Row>
+      </Card>
+      <FavouriteStar
+        circleId={circle.id}
+        label={t('circles.favouriteNamed', {name})}
+        style={styles.star}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  words: {gap: space.xs},
+  top: {justifyContent: 'space-between'},
+  hall: {flexShrink: 1},
+  details: {width: '100%'},
+  footer: {minHeight: 32, paddingRight: TOUCH - space.md},
+  star: {
+    position: 'absolute',
+    right: space.sm,
+    bottom: space.sm,
+    borderWidth: 0,
+  },
+});

@@ -1,0 +1,6 @@
+import {Screen} from '../../ui';
+
+// Not built yet.
+export function ConsoleScreen() {
+  return <Screen title="Console">{null}</Screen>;
+}

@@ -1,0 +1,6 @@
+import {Screen} from '../../ui';
+
+// Not built yet.
+export function StaffScanScreen() {
+  return <Screen title="StaffScan">{null}</Screen>;
+}

@@ -1,0 +1,6 @@
+import {Screen} from '../../ui';
+
+// Not built yet.
+export function TicketScreen() {
+  return <Screen title="Ticket">{null}</Screen>;
+}

@@ -1,0 +1,84 @@
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {useContext, type ReactNode} from 'react';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {space, useColors} from '../theme';
+import {BackButton} from './BackButton';
+import {Fill, Row} from './Row';
+import {Text} from './Text';
+
+interface Props {
+  /** With a title comes a header, and outside the tabs a back button. */
+  title?: string;
+  /** At the header's right. */
+  action?: ReactNode;
+  /** Pinned at the bottom. */
+  footer?: ReactNode;
+  /** Lets the content run under the status bar. */
+  bleed?: boolean;
+  children: ReactNode;
+}
+
+/** The frame of every screen. It does not scroll: put a `Scroll` or a `List` in it. */
+export function Screen({title, action, footer, bleed, children}: Props) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const clear = {
+    paddingTop: bleed ? 0 : insets.top,
+    paddingBottom: isTab || footer ? 0 : insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.screen, {backgroundColor: colors.page}]}>
+      <Fill style={clear}>
+        {title !== undefined && (
+          <Row style={styles.header}>
+            {!isTab && <BackButton />}
+            <Fill>
+              <Text
+                variant={isTab ? 'screenTitle' : 'sheetTitle'}
+                role="heading">
+                {title}
+              </Text>
+            </Fill>
+            {action}
+          </Row>
+        )}
+        <Fill>{children}</Fill>
+        {footer ? (
+          <View
+            style={[
+              styles.footer,
+              {
+                backgroundColor: colors.bar,
+                borderColor: colors.outline,
+                paddingBottom: space.md + insets.bottom,
+              },
+            ]}>
+            {footer}
+          </View>
+        ) : null}
+      </Fill>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {flex: 1},
+  header: {
+    minHeight: 76,
+    paddingHorizontal: space.margin,
+    paddingTop: space.lg,
+    paddingBottom: space.md,
+  },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.margin,
+    paddingTop: space.md,
+    borderTopWidth: 1,
+  },
+});

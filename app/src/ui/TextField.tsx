@@ -1,0 +1,108 @@
+import {useContext, useState, type ReactNode} from 'react';
+import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
+import {fontFor} from '../device/fonts';
+import {useText} from '../hooks/useText';
+import {radius, space, TOUCH, typeScale, useColors} from '../theme';
+import {Icon} from './Icon';
+import {Row} from './Row';
+import {Text, TypefaceContext} from './Text';
+import {Touchable} from './Touchable';
+
+interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+  label: string;
+}
+
+function Input({
+  label,
+  leading,
+  trailing,
+  ...rest
+}: Props & {leading?: ReactNode; trailing?: ReactNode}) {
+  const colors = useColors();
+  const [focused, setFocused] = useState(false);
+  return (
+    <Row
+      gap="sm"
+      style={[
+        styles.box,
+        {
+          backgroundColor: colors.bar,
+          borderColor: focused ? colors.accent.fill : colors.outline,
+        },
+      ]}>
+      {leading}
+      <TextInput
+        aria-label={label}
+        autoCapitalize="none"
+        autoCorrect={false}
+        maxFontSizeMultiplier={typeScale.body.maxScale}
+        placeholderTextColor={colors.quiet}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={[
+          styles.input,
+          fontFor(useContext(TypefaceContext), 'regular'),
+          {color: colors.text},
+        ]}
+        {...rest}
+      />
+      {trailing}
+    </Row>
+  );
+}
+
+export function TextField({error, ...input}: Props & {error?: string | null}) {
+  return (
+    <View style={styles.field}>
+      <Text variant="label" ink="quiet" aria-hidden>
+        {input.label}
+      </Text>
+      <Input {...input} />
+      {error ? (
+        <Text variant="label" ink="urgent" role="alert">
+          {error}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+export function SearchField(input: Props) {
+  const clear = (
+    <Touchable
+      aria-label={useText().t('common.clear')}
+      onPress={() => input.onChangeText?.('')}
+      style={styles.clear}>
+      <Icon name="close-circle" ink="quiet" />
+    </Touchable>
+  );
+  return (
+    <Input
+      role="searchbox"
+      enterKeyHint="search"
+      maxLength={100}
+      leading={<Icon name="magnify" ink="quiet" />}
+      trailing={input.value ? clear : null}
+      {...input}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {gap: space.xs},
+  box: {paddingLeft: space.md, borderWidth: 1, borderRadius: radius.button},
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH,
+    fontSize: typeScale.body.size,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  clear: {
+    width: TOUCH,
+    height: TOUCH,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});
