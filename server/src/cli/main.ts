@@ -14,6 +14,12 @@ program
   .showHelpAfterError();
 
 program
+  .command('demo')
+  .description('try the app in a browser, with throwaway data and accounts')
+  .option('--event <dir>', 'an event folder to run in place of the demo event')
+  .action(async options => (await import('./demo')).demo(options));
+
+program
   .command('serve')
   .description('run the server')
   .action(async () => (await import('./serve')).serve());
