@@ -64,7 +64,7 @@ jest.mock('react-native-vision-camera-barcode-scanner', () => ({
   useBarcodeScannerOutput: options => options,
 }));
 
-// Never the developer's own app/.env. A test may assign its server's address.
+// Never the developer's own app/.env or event. A test may assign its server's address.
 jest.mock('../src/device/settings', () => ({
   settings: {
     apiUrl: 'https://companion.invalid',
@@ -72,6 +72,9 @@ jest.mock('../src/device/settings', () => ({
     oidcClientId: 'companion-app',
   },
 }));
+jest.mock('../bundled-event', () => ({catalogue: () => null, images: {}}), {
+  virtual: true,
+});
 
 // React Native's own stand-in has no state and never calls a listener.
 jest.mock('react-native/Libraries/AppState/AppState', () => {

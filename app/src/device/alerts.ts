@@ -2,13 +2,12 @@ import notifee, {
   AndroidImportance,
   AndroidStyle,
   AuthorizationStatus,
-  EventType,
   TriggerType,
-  type Event,
 } from '@notifee/react-native';
 import {Platform} from 'react-native';
-import {linkOf, notificationOf, plain} from './notifee/content';
+import {notificationOf, plain} from './notifee/content';
 import {registerService, setService} from './notifee/service';
+import {initialLink, onOpen, registerTaps} from './notifee/taps';
 import {openAppSettings} from './phone';
 import {storage} from './storage';
 import type {Alert, Alerts, Permission} from './types';
@@ -19,7 +18,6 @@ const ANDROID_13 = 33;
 const SOONEST_MS = 2000;
 
 const onAndroid = Platform.OS === 'android';
-const openHandlers = new Set<(link: string) => void>();
 
 async function permission(): Promise<Permission> {
   const {authorizationStatus} = await notifee.getNotificationSettings();
@@ -48,13 +46,6 @@ async function compose(alert: Alert) {
       ? {style: {type: AndroidStyle.BIGTEXT, text: plain(alert.body)}}
       : {}),
   });
-}
-
-async function passOnTap({type, detail}: Event) {
-  const link = linkOf(detail.notification);
-  if (type === EventType.PRESS && link) {
-    openHandlers.forEach(handler => handler(link));
-  }
 }
 
 export const alerts: Alerts = {
@@ -94,21 +85,13 @@ export const alerts: Alerts = {
     }
   },
 
-  initialLink: async () =>
-    linkOf((await notifee.getInitialNotification())?.notification),
-
-  onOpen(handler) {
-    openHandlers.add(handler);
-    return () => {
-      openHandlers.delete(handler);
-    };
-  },
+  initialLink,
+  onOpen,
 };
 
 /** Call before the first render: the system can start these with no screen. */
 export function registerAlertTasks(): void {
-  notifee.onForegroundEvent(passOnTap);
-  notifee.onBackgroundEvent(passOnTap);
+  registerTaps();
   if (onAndroid) {
     registerService();
   }

@@ -19,7 +19,9 @@ async function download(imageUrl: string) {
   await File.downloadFileAsync(settings.apiUrl + imageUrl, draft, {
     idempotent: true,
   });
-  await Image.getSize(draft.uri);
+  if (!(await Image.getSize(draft.uri)).width) {
+    throw new Error(`${imageUrl} is not an image`);
+  }
   await draft.move(copy);
 }
 

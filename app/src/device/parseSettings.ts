@@ -1,5 +1,15 @@
+import pickBy from 'lodash/pickBy';
 import {z} from 'zod';
-import type {Settings} from './types';
+
+export interface Settings {
+  /** Without a trailing slash. */
+  apiUrl: string;
+  oidcIssuer: string;
+  oidcClientId: string;
+  oidcAudience?: string;
+  sentryDsn?: string;
+  privacyContact?: string;
+}
 
 export function parseSettings(
   env: Record<string, string | undefined>,
@@ -14,9 +24,11 @@ export function parseSettings(
       APP_API_URL: address,
       APP_OIDC_ISSUER: address,
       APP_OIDC_CLIENT_ID: z.string('Give the client id'),
+      APP_OIDC_AUDIENCE: z.string().optional(),
       APP_SENTRY_DSN: address.optional(),
+      APP_PRIVACY_CONTACT: z.string().optional(),
     })
-    .safeParse(env);
+    .safeParse(pickBy(env, value => value !== ''));
   if (error) {
     throw new Error(
       `Correct app/.env and build again.\n${z.prettifyError(error)}`,
@@ -26,8 +38,8 @@ export function parseSettings(
     apiUrl: data.APP_API_URL.replace(/\/+$/, ''),
     oidcIssuer: data.APP_OIDC_ISSUER,
     oidcClientId: data.APP_OIDC_CLIENT_ID,
-    oidcAudience: env.APP_OIDC_AUDIENCE,
+    oidcAudience: data.APP_OIDC_AUDIENCE,
     sentryDsn: data.APP_SENTRY_DSN,
-    privacyContact: env.APP_PRIVACY_CONTACT,
+    privacyContact: data.APP_PRIVACY_CONTACT,
   };
 }

@@ -9,3 +9,6 @@ export const shareFile: typeof Phone.shareFile = async (name, jsonText) => {
   link.click();
   URL.revokeObjectURL(link.href);
 };
+
+/** The download is the only copy. */
+export const forgetSharedFiles: typeof Phone.forgetSharedFiles = () => {};

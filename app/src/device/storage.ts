@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {Platform} from 'react-native';
+import {oneAtATime} from './oneAtATime';
 
 /**
  * Android cannot read back a row over 2 MB, and a character takes up to three
@@ -27,21 +28,26 @@ async function readFrom(key: string, index: number): Promise<string | null> {
     : part + ((await readFrom(key, index + 1)) ?? '');
 }
 
+async function removeFrom(key: string, index: number) {
+  const part = await AsyncStorage.getItem(partKey(key, index));
+  if (part !== null) {
+    await removeFrom(key, index + 1);
+    await AsyncStorage.removeItem(partKey(key, index));
+  }
+}
+
+async function write(key: string, value: string) {
+  const parts = cut(value);
+  await AsyncStorage.multiSet(
+    parts.map((part, index) => [partKey(key, index), part]),
+  );
+  await removeFrom(key, parts.length);
+}
+
+const inTurn = oneAtATime();
+
 export const storage = {
-  getItem: (key: string) => readFrom(key, 0),
-
-  setItem: (key: string, value: string): Promise<void> =>
-    AsyncStorage.multiSet(
-      cut(value).map((part, index) => [partKey(key, index), part]),
-    ),
-
-  async removeItem(key: string): Promise<void> {
-    await AsyncStorage.removeItem(key);
-    const keys = await AsyncStorage.getAllKeys();
-    await Promise.all(
-      keys
-        .filter(other => other.startsWith(`${key}#`))
-        .map(part => AsyncStorage.removeItem(part)),
-    );
-  },
+  getItem: (key: string) => inTurn(() => readFrom(key, 0)),
+  setItem: (key: string, value: string) => inTurn(() => write(key, value)),
+  removeItem: (key: string) => inTurn(() => removeFrom(key, 0)),
 };

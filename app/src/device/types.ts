@@ -3,15 +3,7 @@ import type {ImageSource} from 'expo-image';
 import type {ReactNode} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
 
-export interface Settings {
-  /** Without a trailing slash. */
-  apiUrl: string;
-  oidcIssuer: string;
-  oidcClientId: string;
-  oidcAudience?: string;
-  sentryDsn?: string;
-  privacyContact?: string;
-}
+export type {Settings} from './parseSettings';
 
 export interface Keychain {
   read(): Promise<string | null>;
@@ -65,6 +57,7 @@ export interface Alerts {
   cancel(id: string): Promise<void>;
   /** Keeps the app running behind this notice, on Android. Null lets it rest. */
   keepAlive(notice: OngoingNotice | null): Promise<void>;
+  /** The alert that started the app. Ask after subscribing to onOpen, so that no tap falls between. */
   initialLink(): Promise<string | null>;
   onOpen(handler: (link: string) => void): () => void;
 }

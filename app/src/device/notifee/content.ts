@@ -25,8 +25,3 @@ export function notificationOf(
     ios: {sound: 'default'},
   };
 }
-
-export function linkOf(notification: Notification | undefined): string | null {
-  const link = notification?.data?.link;
-  return typeof link === 'string' ? link : null;
-}

@@ -1,0 +1,32 @@
+import {execFileSync} from 'node:child_process';
+import {APP} from './paths';
+
+export const megabytes = (bytes: number) => `${(bytes / 1e6).toFixed(1)} MB`;
+
+/** Runs a program in app/ and returns what it printed. */
+export function run(
+  program: string,
+  args: string[],
+  env: NodeJS.ProcessEnv = {},
+): string {
+  try {
+    return execFileSync(program, args, {
+      cwd: APP,
+      env: {...process.env, ...env},
+      encoding: 'utf8',
+      stdio: 'pipe',
+      maxBuffer: Infinity,
+    });
+  } catch (error) {
+    const {message, stdout} = error as Error & {stdout: string | null};
+    throw new Error(`${message}\n${stdout ?? ''}`);
+  }
+}
+
+/** Ends a failed script with its message alone. */
+export async function main(script: () => Promise<void>): Promise<void> {
+  await script().catch((error: Error) => {
+    console.error(`error: ${error.message}`);
+    process.exitCode = 1;
+  });
+}
