@@ -2,6 +2,7 @@ export * from './BackButton';
 export * from './Button';
 export * from './Card';
 export * from './Chip';
+export * from './Countdown';
 export * from './DetailScreen';
 export * from './EmptyState';
 export * from './Icon';
