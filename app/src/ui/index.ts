@@ -27,3 +27,7 @@ export * from './ToastHost';
 export * from './toasts';
 export * from './Touchable';
 export * from './Viewfinder';
+export * from './zoom/camera';
+export * from './zoom/PanZoom';
+export * from './zoom/usePanZoom';
+export * from './zoom/Zoomable';
