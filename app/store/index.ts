@@ -16,6 +16,7 @@ import {newsSlice} from '../data/notifications/newsSlice';
 import {preferencesSlice} from '../data/preferences/slice';
 import {cardsSlice} from '../data/queue/cardsSlice';
 import {queuesSlice} from '../data/queue/queuesSlice';
+import {consolesSlice} from '../data/staff/slice';
 import {ticketsSlice} from '../data/tickets/slice';
 import {signedOut} from './actions';
 import {api} from './api';
@@ -29,6 +30,7 @@ const SELDOM = {throttle: 1500};
 const personalSlices = combineReducers({
   account: accountSlice.reducer,
   cards: cardsSlice.reducer,
+  consoles: consolesSlice.reducer,
   favourites: favouritesSlice.reducer,
   inbox: inboxSlice.reducer,
   position: positionSlice.reducer,

@@ -1,6 +1,7 @@
 export * from './auction';
 export * from './codes';
 export * from './contract';
+export * from './digits';
 export * from './floor';
 export * from './language';
 export * from './money';

@@ -1,0 +1,81 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useConsole} from '../../../../data/staff/hooks';
+import {useText} from '../../../hooks/useText';
+import {space} from '../../../theme';
+import {Pending, RoundButton, Screen, Scroll, StaleNotice} from '../../../ui';
+import {CallButtons} from './CallButtons';
+import {CalledCard} from './CalledCard';
+import {EndQueueSheet} from './EndQueueSheet';
+import {LastNumberSheet} from './LastNumberSheet';
+import {LineCard} from './LineCard';
+import {QueueControls, type SheetName} from './QueueControls';
+import {ScanButton} from './ScanButton';
+import {ServeSheet} from './ServeSheet';
+import {useSteady} from './useSteady';
+import {useUnserved} from './useUnserved';
+
+const SHEETS = {
+  serve: ServeSheet,
+  lastNumber: LastNumberSheet,
+  end: EndQueueSheet,
+};
+
+interface Props {
+  boothId: string;
+  switcher: ReactNode;
+}
+
+export function BoothConsole({boothId, switcher}: Props) {
+  const {t} = useText();
+  const navigation = useNavigation();
+  const {queue, source} = useConsole(boothId);
+  const {called} = useUnserved(queue);
+  const [sheet, setSheet] = useState<SheetName | null>(null);
+  const OpenSheet = sheet && SHEETS[sheet];
+  // When a card or a sheet goes, another control takes its place under the thumb.
+  const steady = useSteady(`${sheet} ${queue?.queueOpen} ${called.map(card => card.number)}`);
+
+  return (
+    <Screen
+      title={t('common.boothConsole')}
+      action={
+        <RoundButton
+          icon="fullscreen"
+          label={t('console.tableSign')}
+          onPress={() => navigation.navigate('NowServing', {boothId})}
+        />
+      }
+      footer={
+        queue && (
+          <CallButtons queue={queue} covered={sheet !== null}>
+            <ScanButton boothId={boothId} />
+          </CallButtons>
+        )
+      }>
+      {switcher}
+      <StaleNotice style={styles.notice} />
+      {queue ? (
+        <Scroll source={source}>
+          <View style={[styles.content, !steady && styles.shifting]}>
+            <LineCard queue={queue} />
+            {called.map(card => (<CalledCard key={card.number} boothId={boothId} card={card} />))}
+            <QueueControls queue={queue} onOpen={setSheet} />
+          </View>
+        </Scroll>
+      ) : (
+        <Pending source={source} />
+      )}
+      {queue && OpenSheet && (
+        <OpenSheet queue={queue} onClose={() => setSheet(null)} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {marginHorizontal: space.margin, marginVertical: space.xs},
+  content: {gap: space.md},
+  shifting: {pointerEvents: 'none'},
+});

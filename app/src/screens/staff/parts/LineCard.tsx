@@ -1,0 +1,72 @@
+import {
+  comingNumbers,
+  queueLength,
+  type BoothConsole,
+} from '@companion/core';
+import {StyleSheet, View} from 'react-native';
+import {useText} from '../../../hooks/useText';
+import {space} from '../../../theme';
+import {Card, Fill, Row, Text} from '../../../ui';
+import {QueuePill} from '../../queue/parts/QueuePill';
+import {useBoothTitle} from './useBoothTitle';
+
+const COMING_SHOWN = 4;
+
+function Figure({label, value}: {label: string; value: number}) {
+  return (
+    <View accessible role="group" aria-label={`${label} ${value}`} style={styles.figure}>
+      <Text variant="caption" ink="quiet">
+        {label}
+      </Text>
+      <Text variant="title">{value}</Text>
+    </View>
+  );
+}
+
+/** Where the queue stands, and who is coming. */
+export function LineCard({queue}: {queue: BoothConsole}) {
+  const {t} = useText();
+  const coming = comingNumbers(queue, COMING_SHOWN);
+  const people = queueLength(queue);
+  const more = people - coming.length;
+  return (
+    <Card>
+      <Row gap="sm">
+        <Fill>
+          <Text variant="strong" numberOfLines={2}>
+            {useBoothTitle(queue.boothId)}
+          </Text>
+        </Fill>
+        <QueuePill boothId={queue.boothId} />
+      </Row>
+      <Row wrap style={styles.spread}>
+        <View accessible role="status" aria-live="polite">
+          <Text variant="label" ink="quiet">
+            {t('queue.nowServing')}
+          </Text>
+          <Text variant="number">{queue.nowServing || '–'}</Text>
+        </View>
+        <View style={styles.figures}>
+          <Figure label={t('queue.inLine')} value={people} />
+          <Figure label={t('console.servedToday')} value={queue.servedCount} />
+        </View>
+      </Row>
+      {people > 0 && (
+        <Row accessible wrap>
+          <Text variant="label" ink="quiet">
+            {t('console.coming')}
+          </Text>
+          <Text variant="heading" ink="accent">
+            {coming.join(' · ') + (more > 0 ? ' …' : '')}
+          </Text>
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  spread: {justifyContent: 'space-between'},
+  figures: {gap: space.sm},
+  figure: {alignItems: 'flex-end'},
+});
