@@ -6,6 +6,7 @@ const UNCOMPILED = [
   '@notifee',
   '@react-navigation',
   '@reduxjs',
+  'flatbush',
   'flatqueue',
   'immer',
   'kdbush',

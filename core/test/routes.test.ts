@@ -312,12 +312,15 @@ test.each([1, 5])(
       pixels(5, 70),
     );
     const point = fc.record({x: pixels(5, 195), y: pixels(5, 195)});
+    const kind = fc.constantFrom({kind: 'desk'}, {kind: 'entrance'});
     fc.assert(
       fc.property(
         fc.array(rect, {maxLength: 24, size: 'max'}),
         point,
         point,
-        (rects, from, to) => {
+        kind,
+        kind,
+        (rects, from, to, fromKind, toKind) => {
           const walls = rects.map(wall);
           fc.pre(
             ![from, to].some(end =>
@@ -326,8 +329,8 @@ test.each([1, 5])(
           );
           const items = [
             ...walls,
-            mark('from', from.x, from.y),
-            mark('to', to.x, to.y),
+            mark('from', from.x, from.y, fromKind),
+            mark('to', to.x, to.y, toKind),
           ];
           const walk = walkOn(items);
           const shortest = shortestByForce(walls, from, to) / 10;

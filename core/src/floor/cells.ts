@@ -3,6 +3,7 @@ import {CLEARANCE, grow, type Box, type Point} from './geometry';
 
 /** A rectangle of open floor. Its sides are solid; its top and bottom open onto its neighbours. */
 export interface Cell extends Box {
+  id: number;
   above: Cell[];
   below: Cell[];
   /** Cells that can be walked between share a number. */
@@ -53,6 +54,7 @@ function nextRow(row: Cell[], across: Box[], band: Box, cells: Cell[]): Cell[] {
         top,
         right,
         bottom,
+        id: cells.length,
         above: [],
         below: [],
         region: UNNUMBERED,

@@ -8,16 +8,18 @@ export interface Corner extends Spot, Box {
   id: number;
   /** The cell under it; `cell` is the one over it. */
   lower: Cell;
-  /** 1 if it points up and left or down and right, otherwise -1. */
-  slant: number;
+  /** The diagonal that leads away from the obstacle: each is 1 or -1. */
+  outX: number;
+  outY: number;
   /** Where someone with room to spare would pass it. */
   wide: Point;
   neighbours: Corner[] | undefined;
+  /** Two cells share a corner; this lists it once, more cheaply than a set. */
+  lastSighting: number;
 }
 
 const STEPS_PER_SLICE = 2500;
 
-/** `outX` and `outY` are each 1 or -1, and lead away from the obstacle. */
 function widePoint(
   corner: Spot,
   beside: Cell,
@@ -39,13 +41,15 @@ function widePoint(
 /** The only places where a shortest walk turns, and the straight lines between them. */
 export class CornerGraph {
   readonly corners: Corner[] = [];
-  private readonly byCell = new Map<Cell, Corner[]>();
+  /** By cell id: the corners along its top and bottom. */
+  private readonly byCell: Corner[][] = [];
   private steps = 0;
+  private sightings = 0;
 
   /** A corner stands wherever a cell's side is out of line with its neighbour's. */
   *findCorners(cells: Cell[]): Sliced<void> {
     yield* eachInSlices(cells, 100, lower => {
-      this.byCell.set(lower, []);
+      this.byCell[lower.id] = [];
       lower.above.forEach(upper => {
         if (upper.left !== lower.left) {
           this.add(upper, lower, 1, upper.left > lower.left ? 1 : -1);
@@ -69,32 +73,47 @@ export class CornerGraph {
   }
 
   neighboursOf(corner: Corner): Corner[] {
-    corner.neighbours ??= this.seenFrom(corner, corner.lower, corner.slant);
+    corner.neighbours ??= this.seenFrom(
+      corner,
+      corner.lower,
+      corner.outX * corner.outY,
+    );
     return corner.neighbours;
   }
 
-  /** The corners in sight that a line from here would pass, and not run into. */
+  /**
+   * The corners in sight that a line from here would pass, and not run into.
+   * From a corner, its `slant` (outX times outY) asks the same at this end.
+   */
   seenFrom(eye: Spot, lower = eye.cell, slant = 0): Corner[] {
-    const seen = new Set<Corner>();
+    const {x, y} = eye;
+    const seen: Corner[] = [];
     const views = look(eye, eye.cell, 'above').concat(
       look(eye, lower, 'below'),
     );
-    views.forEach(({cell, low, high}) => {
-      const corners = this.byCell.get(cell)!;
+    const sighting = ++this.sightings;
+    for (let view = 0; view < views.length; view++) {
+      const {cell, low, high} = views[view]!;
+      const corners = this.byCell[cell.id]!;
       this.steps += corners.length + 1;
       for (let at = 0; at < corners.length; at++) {
         const corner = corners[at]!;
-        const dx = corner.x - eye.x;
-        const dy = corner.y - eye.y;
-        if (dx * dy * corner.slant <= 0 && dx * dy * slant <= 0) {
-          const slope = dx && dx / Math.abs(dy);
-          if (slope >= low && slope <= high) {
-            seen.add(corner);
-          }
+        const dx = corner.x - x;
+        const dy = corner.y - y;
+        const slope = dx && dx / (dy < 0 ? -dy : dy);
+        if (
+          slope >= low &&
+          slope <= high &&
+          dx * dy * slant <= 0 &&
+          dx * dy * corner.outX * corner.outY <= 0 &&
+          corner.lastSighting !== sighting
+        ) {
+          corner.lastSighting = sighting;
+          seen.push(corner);
         }
       }
-    });
-    return [...seen];
+    }
+    return seen;
   }
 
   private add(upper: Cell, lower: Cell, outX: number, outY: number): void {
@@ -114,12 +133,14 @@ export class CornerGraph {
       id: this.corners.length,
       cell: upper,
       lower,
-      slant: outX * outY,
+      outX,
+      outY,
       wide,
       neighbours: undefined,
+      lastSighting: 0,
     };
     this.corners.push(corner);
-    this.byCell.get(upper)!.push(corner);
-    this.byCell.get(lower)!.push(corner);
+    this.byCell[upper.id]!.push(corner);
+    this.byCell[lower.id]!.push(corner);
   }
 }

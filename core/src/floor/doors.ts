@@ -3,6 +3,9 @@ import {LOCALES} from '../language';
 
 const isEntrance = (place: Place) => place.kind === 'entrance';
 
+export const isDoorway = (place: Place): boolean =>
+  isEntrance(place) || Boolean(place.leadsTo);
+
 /** Where routes start until someone says where they are: the first entrance from outside. */
 export const mainEntrance = ({
   places,

@@ -1,6 +1,7 @@
+import type {BoxIndex} from './boxIndex';
 import type {Spot} from './cells';
 import type {Corner} from './corners';
-import {boxAround, lengthOf, overlapping, type Point} from './geometry';
+import {boxAround, lengthOf, type Point} from './geometry';
 import type {TautLine} from './shortest';
 import {walkStraight} from './sight';
 
@@ -20,13 +21,18 @@ const passingSpot = (corner: Corner, share: number): Spot =>
   }) ?? corner;
 
 /** The corner whose elbow room a straight stretch cuts deepest into. */
-function mostGrazed(corners: Corner[], from: Point, to: Point, share: number) {
+function mostGrazed(
+  cornersIn: BoxIndex<Corner>,
+  from: Point,
+  to: Point,
+  share: number,
+) {
   const dx = to.x - from.x;
   const dy = to.y - from.y;
   const squared = dx * dx + dy * dy;
   let worst: Corner | undefined;
   let deepest = SLACK * Math.sqrt(squared);
-  overlapping(corners, boxAround(from, to)).forEach(corner => {
+  cornersIn(boxAround(from, to)).forEach(corner => {
     const {x, y, wide} = corner;
     const side = dx * (y - from.y) - dy * (x - from.x);
     const wideSide = side + share * (dx * (wide.y - y) - dy * (wide.x - x));
@@ -41,12 +47,12 @@ function mostGrazed(corners: Corner[], from: Point, to: Point, share: number) {
   return worst;
 }
 
-function widen(corners: Corner[], taut: TautLine, share: number) {
+function widen(cornersIn: BoxIndex<Corner>, taut: TautLine, share: number) {
   const passed = new Set(taut.turns);
   const turns = taut.turns.map(corner => passingSpot(corner, share));
   const line = [taut.start, ...turns, taut.end];
   for (let at = 1; at < line.length;) {
-    const grazed = mostGrazed(corners, line[at - 1]!, line[at]!, share);
+    const grazed = mostGrazed(cornersIn, line[at - 1]!, line[at]!, share);
     if (grazed && !passed.has(grazed)) {
       passed.add(grazed);
       line.splice(at, 0, passingSpot(grazed, share));
@@ -58,7 +64,7 @@ function widen(corners: Corner[], taut: TautLine, share: number) {
   for (let at = 1; at < line.length - 1;) {
     const from = line[at - 1]!;
     const to = line[at + 1]!;
-    if (walkStraight(from, to) && !mostGrazed(corners, from, to, share)) {
+    if (walkStraight(from, to) && !mostGrazed(cornersIn, from, to, share)) {
       line.splice(at, 1);
       at = Math.max(1, at - 1);
     } else {
@@ -72,9 +78,9 @@ const isOpen = (line: Spot[]) =>
   line.every((spot, at) => walkStraight(line[at - 1] ?? spot, spot));
 
 /** Moves a taut line away from the tables, as far as there is room and the detour is small. */
-export function ease(corners: Corner[], taut: TautLine): Point[] {
+export function ease(cornersIn: BoxIndex<Corner>, taut: TautLine): Point[] {
   for (const share of SHARES) {
-    const line = widen(corners, taut, share);
+    const line = widen(cornersIn, taut, share);
     if (lengthOf(line) <= taut.length * LONGEST_DETOUR && isOpen(line)) {
       return line;
     }

@@ -51,25 +51,9 @@ export const nearestIn = (box: Box, {x, y}: Point): Point => ({
 export const holds = (box: Box, {x, y}: Point): boolean =>
   x >= box.left && x <= box.right && y >= box.top && y <= box.bottom;
 
-/** The boxes that reach into an area. Touching its edge is not enough. */
-export function overlapping<Item extends Box>(
-  boxes: Item[],
-  {left, top, right, bottom}: Box,
-): Item[] {
-  const found: Item[] = [];
-  for (let at = 0, count = boxes.length; at < count; at++) {
-    const box = boxes[at]!;
-    if (
-      box.left < right &&
-      box.right > left &&
-      box.top < bottom &&
-      box.bottom > top
-    ) {
-      found.push(box);
-    }
-  }
-  return found;
-}
+/** Touching at an edge is not enough. */
+export const overlap = (a: Box, b: Box): boolean =>
+  a.left < b.right && a.right > b.left && a.top < b.bottom && a.bottom > b.top;
 
 export function distance(a: Point, b: Point): number {
   const dx = a.x - b.x;

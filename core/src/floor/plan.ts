@@ -1,7 +1,8 @@
 import type {Catalogue, Hall} from '../contract/catalogue';
 import {eachInSlices, type Sliced} from '../warming';
+import {indexBoxes, type BoxIndex} from './boxIndex';
 import {cutIntoCells, type Cell} from './cells';
-import {CornerGraph} from './corners';
+import {CornerGraph, type Corner} from './corners';
 import {toBox, type Box} from './geometry';
 
 export type Floors = Pick<Catalogue, 'halls' | 'booths' | 'places'>;
@@ -10,9 +11,10 @@ export type Floors = Pick<Catalogue, 'halls' | 'booths' | 'places'>;
 export interface Plan {
   hall: string;
   mmPerPixel: number;
-  booths: Box[];
-  blocked: Box[];
-  cells: Cell[];
+  boothsIn: BoxIndex<Box>;
+  blockedIn: BoxIndex<Box>;
+  cellsIn: BoxIndex<Cell>;
+  cornersIn: BoxIndex<Corner>;
   graph: CornerGraph;
 }
 
@@ -31,5 +33,13 @@ export function* drawPlan(hall: Hall, floors: Floors): Sliced<Plan> {
   const cells = yield* cutIntoCells(floor, booths.concat(blocked));
   const graph = new CornerGraph();
   yield* graph.findCorners(cells);
-  return {hall: hall.code, mmPerPixel, booths, blocked, cells, graph};
+  return {
+    hall: hall.code,
+    mmPerPixel,
+    boothsIn: yield* indexBoxes(booths),
+    blockedIn: yield* indexBoxes(blocked),
+    cellsIn: yield* indexBoxes(cells),
+    cornersIn: yield* indexBoxes(graph.corners),
+    graph,
+  };
 }

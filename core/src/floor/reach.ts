@@ -1,7 +1,7 @@
 import type {Booth} from '../contract/catalogue';
 import {mainEntrance} from './doors';
 import type {Floors} from './plan';
-import {openVenue, shareFloor, type Venue} from './venue';
+import {openVenue, type Venue} from './venue';
 
 function cutOffFrom(venue: Venue, startId: string, booths: Booth[]): Booth[] {
   const start = venue.stop(startId);
@@ -12,7 +12,7 @@ function cutOffFrom(venue: Venue, startId: string, booths: Booth[]): Booth[] {
   const reached = [...arrivals];
   return booths.filter(({id}) => {
     const booth = venue.stop(id);
-    return !booth || !reached.some(arrival => shareFloor(arrival, booth));
+    return !booth || !reached.some(arrival => arrival.sharesFloorWith(booth));
   });
 }
 

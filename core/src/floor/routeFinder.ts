@@ -3,8 +3,9 @@ import type {Warmable} from '../warming';
 import {ease} from './ease';
 import {lengthOf} from './geometry';
 import type {Floors, Plan} from './plan';
-import {shortestLine, type TautLine} from './shortest';
-import {openVenue, shareFloor, type Stop, type Venue} from './venue';
+import type {TautLine} from './shortest';
+import type {Stop} from './stop';
+import {openVenue, type Venue} from './venue';
 
 export interface WalkLeg {
   hall: string;
@@ -37,10 +38,8 @@ interface Crossing {
 }
 
 function cross(from: Stop, to: Stop): Crossing | undefined {
-  const {plan} = from;
-  const line =
-    shareFloor(from, to) && shortestLine(plan.graph, from.spots, to.spots);
-  return line ? {plan, line} : undefined;
+  const line = from.lineTo(to);
+  return line && {plan: from.plan, line};
 }
 
 /** Dijkstra from door to door. */
@@ -85,8 +84,8 @@ function crossHalls(
 
 function toWalk(way: Crossing[]): Walk {
   let millimetres = 0;
-  const legs = way.map(({plan: {hall, graph, mmPerPixel}, line}) => {
-    const points = ease(graph.corners, line);
+  const legs = way.map(({plan: {hall, cornersIn, mmPerPixel}, line}) => {
+    const points = ease(cornersIn, line);
     millimetres += lengthOf(points);
     return {
       hall,

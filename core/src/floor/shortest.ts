@@ -1,6 +1,7 @@
-import FlatQueue from 'flatqueue';
+import type {Sliced} from '../warming';
 import type {Spot} from './cells';
 import type {Corner, CornerGraph} from './corners';
+import {Frontier, type Step, type Terminus} from './frontier';
 import {distance} from './geometry';
 import {walkStraight} from './sight';
 
@@ -12,26 +13,33 @@ export interface TautLine {
   length: number;
 }
 
-interface Step {
-  corner: Corner;
-  walked: number;
-  start: Spot;
-  before: Step | undefined;
-}
+/** The shortest way from one place to every corner, by corner id. */
+export type WayTree = (Step | undefined)[];
+
+const CORNERS_PER_SLICE = 150;
 
 function lineThrough(last: Step, end: Spot): TautLine {
   const turns: Corner[] = [];
   for (let step: Step | undefined = last; step; step = step.before) {
-    turns.unshift(step.corner);
+    turns.push(step.corner);
   }
   const length = last.walked + distance(last.corner, end);
-  return {start: last.start, turns, end, length};
+  return {start: last.start, turns: turns.reverse(), end, length};
 }
 
-function straightLine(starts: Spot[], ends: Spot[]): TautLine | undefined {
+const shorterOf = (
+  best: TautLine | undefined,
+  last: Step | undefined,
+  end: Spot,
+) =>
+  last && last.walked + distance(last.corner, end) < (best?.length ?? Infinity)
+    ? lineThrough(last, end)
+    : best;
+
+function straightLine(starts: Terminus[], ends: Terminus[]) {
   let best: TautLine | undefined;
-  for (const start of starts) {
-    for (const end of ends) {
+  for (const {spot: start} of starts) {
+    for (const {spot: end} of ends) {
       const length = distance(start, end);
       if (length < (best?.length ?? Infinity) && walkStraight(start, end)) {
         best = {start, turns: [], end, length};
@@ -41,68 +49,57 @@ function straightLine(starts: Spot[], ends: Spot[]): TautLine | undefined {
   return best;
 }
 
-/** For each corner in sight of an end, the nearest such end. */
-function lastTurns(graph: CornerGraph, ends: Spot[]): Map<Corner, Spot> {
-  const endAfter = new Map<Corner, Spot>();
-  for (const end of ends) {
-    graph.seenFrom(end).forEach(corner => {
-      const other = endAfter.get(corner);
-      if (!other || distance(corner, end) < distance(corner, other)) {
-        endAfter.set(corner, end);
-      }
-    });
-  }
-  return endAfter;
-}
-
-const joinedTo = (others: Spot[]) => (spot: Spot) =>
-  others.some(other => other.cell.region === spot.cell.region);
-
-/** The shortest line from any of the starts to any of the ends: A* over the corners. */
-export function shortestLine(
+/** The shortest line from any of the starts to any of the ends, of which there is at least one. */
+export function searchLine(
   graph: CornerGraph,
-  anyStarts: Spot[],
-  anyEnds: Spot[],
+  starts: Terminus[],
+  ends: Terminus[],
 ): TautLine | undefined {
-  const starts = anyStarts.filter(joinedTo(anyEnds));
-  const ends = anyEnds.filter(joinedTo(starts));
-  const goal = ends[0];
-  if (!goal) {
-    return undefined;
-  }
-  const spread = Math.max(...ends.map(end => distance(goal, end)));
-  const endAfter = lastTurns(graph, ends);
-  const least = new Float64Array(graph.corners.length).fill(Infinity);
-  const queue = new FlatQueue<Step>();
-  const goOn = (start: Spot, before: Step | undefined, corners: Corner[]) => {
-    const from = before?.corner ?? start;
-    const soFar = before?.walked ?? 0;
-    for (let at = 0; at < corners.length; at++) {
-      const corner = corners[at]!;
-      const walked = soFar + distance(from, corner);
-      // The margin keeps rounding from adding turns along a straight line.
-      if (walked < least[corner.id]! - 1e-6) {
-        least[corner.id] = walked;
-        queue.push(
-          {corner, walked, start, before},
-          walked + distance(corner, goal) - spread,
-        );
-      }
-    }
-  };
-
+  const goal = ends[0]!.spot;
+  const spread = Math.max(...ends.map(({spot}) => distance(goal, spot)));
+  const lastTurns = ends.map(({sees}) => new Set(sees));
+  const frontier = new Frontier(graph, starts, goal);
   let best = straightLine(starts, ends);
-  starts.forEach(start => goOn(start, undefined, graph.seenFrom(start)));
-  while ((queue.peekValue() ?? Infinity) < (best?.length ?? Infinity)) {
-    const step = queue.pop()!;
-    if (step.walked === least[step.corner.id]) {
-      const end = endAfter.get(step.corner);
-      const line = end && lineThrough(step, end);
-      if (line && line.length < (best?.length ?? Infinity)) {
-        best = line;
+  while (frontier.bound - spread < (best?.length ?? Infinity)) {
+    const step = frontier.advance();
+    for (let at = 0; step && at < ends.length; at++) {
+      if (lastTurns[at]!.has(step.corner)) {
+        best = shorterOf(best, step, ends[at]!.spot);
       }
-      goOn(step.start, step, graph.neighboursOf(step.corner));
     }
   }
   return best;
 }
+
+export function* growTree(
+  graph: CornerGraph,
+  starts: Terminus[],
+): Sliced<WayTree> {
+  const frontier = new Frontier(graph, starts);
+  for (let reached = 1; frontier.advance(); reached++) {
+    if (reached % CORNERS_PER_SLICE === 0) {
+      yield;
+    }
+  }
+  return frontier.steps;
+}
+
+/** As `searchLine`, without searching, given the tree grown from the starts. */
+export function readLine(
+  tree: WayTree,
+  starts: Terminus[],
+  ends: Terminus[],
+): TautLine | undefined {
+  let best = straightLine(starts, ends);
+  ends.forEach(({spot, sees}) =>
+    sees.forEach(corner => (best = shorterOf(best, tree[corner.id], spot))),
+  );
+  return best;
+}
+
+export const reversed = ({start, turns, end, length}: TautLine): TautLine => ({
+  start: end,
+  turns: [...turns].reverse(),
+  end: start,
+  length,
+});

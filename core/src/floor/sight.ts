@@ -1,6 +1,16 @@
 import type {Cell, Spot} from './cells';
 import {holds, type Point} from './geometry';
 
+function cellAt(x: number, row: Cell[]): Cell | undefined {
+  for (let at = 0; at < row.length; at++) {
+    const cell = row[at]!;
+    if (x >= cell.left && x <= cell.right) {
+      return cell;
+    }
+  }
+  return undefined;
+}
+
 /** Follows a straight line as far as the floor is open, and gives the last cell on it. */
 function follow(from: Spot, to: Point): Cell {
   let {cell} = from;
@@ -8,8 +18,10 @@ function follow(from: Spot, to: Point): Cell {
     const down = to.y > cell.bottom;
     const y = down ? cell.bottom : cell.top;
     const x = from.x + ((to.x - from.x) * (y - from.y)) / (to.y - from.y);
-    const spans = ({left, right}: Cell) => x >= left && x <= right;
-    const next = spans(cell) && (down ? cell.below : cell.above).find(spans);
+    const next =
+      x >= cell.left &&
+      x <= cell.right &&
+      cellAt(x, down ? cell.below : cell.above);
     if (!next) {
       break;
     }
@@ -57,7 +69,7 @@ export function look(eye: Point, cell: Cell, way: 'above' | 'below'): View[] {
     const view = views[at]!;
     const near = view.cell;
     const depth = way === 'above' ? eye.y - near.top : near.bottom - eye.y;
-    const beyond = near[way];
+    const beyond = way === 'above' ? near.above : near.below;
     for (let next = 0; next < beyond.length; next++) {
       const far = beyond[next]!;
       const left = Math.max(near.left, far.left) - eye.x;
@@ -69,7 +81,7 @@ export function look(eye: Point, cell: Cell, way: 'above' | 'below'): View[] {
           views.push({cell: far, low, high});
         }
       } else if (left <= 0 && right >= 0) {
-        views.push({...view, cell: far});
+        views.push({cell: far, low: view.low, high: view.high});
       }
     }
   }

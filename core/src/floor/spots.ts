@@ -7,7 +7,7 @@ import {
   grow,
   holds,
   nearestIn,
-  overlapping,
+  overlap,
   toBox,
   type Box,
   type Point,
@@ -28,7 +28,10 @@ const SIDES = [
 /** Each cell's spot nearest to a point, nearest first. */
 const spotsNear = (cells: Cell[], point: Point): Spot[] =>
   cells
-    .map(cell => ({...nearestIn(cell, point), cell}))
+    .map(cell => {
+      const {x, y} = nearestIn(cell, point);
+      return {x, y, cell};
+    })
     .sort((a, b) => distance(a, point) - distance(b, point));
 
 /** An aisle goes on past both ends of a table; a nook between two tables does not. */
@@ -41,12 +44,11 @@ function canWalkPast(box: Box, spot: Spot, axis: 'x' | 'y'): boolean {
 function spotsAround(plan: Plan, box: Box): Spot[] {
   const centre = centreOf(box);
   const around = grow(box, REACH);
-  const cells = overlapping(plan.cells, around);
-  const obstacles = overlapping(plan.booths, around)
+  const cells = plan.cellsIn(around);
+  const obstacles = plan
+    .boothsIn(around)
     .filter(booth => !holds(booth, centre))
-    .concat(overlapping(plan.blocked, around));
-  const isServed = (spot: Spot) =>
-    !overlapping(obstacles, boxAround(spot, nearestIn(box, spot))).length;
+    .concat(plan.blockedIn(around));
 
   const sides = SIDES.flatMap(({dx, dy}) => {
     const before = {
@@ -56,7 +58,13 @@ function spotsAround(plan: Plan, box: Box): Spot[] {
       bottom: dy < 0 ? box.top : box.bottom + dy * REACH,
     };
     const middle = nearestIn(before, centre);
-    const edge = spotsNear(overlapping(cells, before), middle).find(isServed);
+    const edge = spotsNear(
+      cells.filter(cell => overlap(cell, before)),
+      middle,
+    ).find(spot => {
+      const between = boxAround(spot, nearestIn(box, spot));
+      return !obstacles.some(obstacle => overlap(obstacle, between));
+    });
     if (!edge) {
       return [];
     }
@@ -83,7 +91,7 @@ export function spotsAt(plan: Plan, stop: Booth | Place): Spot[] {
   }
   // A door drawn across a wall has floor on both sides, and only one is the hall.
   const regions = new Set<number>();
-  return spotsNear(overlapping(plan.cells, box), centreOf(box))
+  return spotsNear(plan.cellsIn(box), centreOf(box))
     .concat(around)
     .filter(({cell}) => !regions.has(cell.region) && regions.add(cell.region));
 }

@@ -1,16 +1,8 @@
 import type {Booth, Place} from '../contract/catalogue';
 import {eachInSlices, prepare, type Sliced, type Warmable} from '../warming';
-import type {Spot} from './cells';
-import {passagesOf, type Passage} from './doors';
-import {drawPlan, type Floors, type Plan} from './plan';
-import {spotsAt} from './spots';
-
-/** A booth or place, as somewhere to walk to. */
-export interface Stop {
-  id: string;
-  plan: Plan;
-  spots: Spot[];
-}
+import {isDoorway, passagesOf, type Passage} from './doors';
+import {drawPlan, type Floors} from './plan';
+import {Stop} from './stop';
 
 export interface Venue extends Warmable {
   /** The same object for the same id. */
@@ -18,13 +10,6 @@ export interface Venue extends Warmable {
   /** The doors that can be walked to from a stop, each with its other side. */
   waysOut(from: Stop): {door: Stop; beyond: Stop}[];
 }
-
-/** Whether a walk joins two stops without leaving their hall. */
-export const shareFloor = (a: Stop, b: Stop): boolean =>
-  a.plan === b.plan &&
-  a.spots.some(one =>
-    b.spots.some(other => one.cell.region === other.cell.region),
-  );
 
 /** Each hall's plan is drawn when it is first needed, or by `warm`. */
 export function openVenue(floors: Floors): Venue {
@@ -47,13 +32,16 @@ export function openVenue(floors: Floors): Venue {
     for (const plan of plans.values()) {
       yield* (yield* plan.slices()).graph.link();
     }
+    for (const {id} of floors.places.filter(isDoorway)) {
+      yield* stop(id)?.tree?.slices() ?? [];
+    }
   }
 
   function stop(id: string): Stop | undefined {
     const item = directory.get().get(id);
     const plan = item && plans.get(item.hall)?.get();
     if (plan && !stops.has(id)) {
-      stops.set(id, {id, plan, spots: spotsAt(plan, item)});
+      stops.set(id, new Stop(plan, item));
     }
     return stops.get(id);
   }
@@ -65,7 +53,7 @@ export function openVenue(floors: Floors): Venue {
       .flatMap(passage => {
         const door = stop(passage.door.id);
         const beyond =
-          door && shareFloor(from, door) && stop(passage.beyond.id);
+          door && from.sharesFloorWith(door) && stop(passage.beyond.id);
         return beyond ? {door, beyond} : [];
       });
   }
