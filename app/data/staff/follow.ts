@@ -11,7 +11,10 @@ const OWN_REPLY_MS = 100;
 
 listen({
   actionCreator: heard['queue:update'],
-  async effect({payload: queue}, {dispatch, getState, getOriginalState, delay}) {
+  async effect(
+    {payload: queue},
+    {dispatch, getState, getOriginalState, delay},
+  ) {
     const id = queue.boothId;
     const shown = selectConsole(getOriginalState(), id);
     // A join is told in full by its broadcast.

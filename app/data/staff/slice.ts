@@ -30,15 +30,18 @@ export const consolesSlice = createSlice({
       .addMatcher(acted, ({byBooth}, action) =>
         ledger.put(byBooth, action.payload, timingOf(action)),
       )
-      .addMatcher(endpoints.boothConsole.matchFulfilled, ({byBooth}, action) => {
-        const {boothId} = action.payload;
-        const timing = timingOf(action);
-        // A fresh reading outranks older news, as after a restored backup.
-        if ((byBooth[boothId]?.heardAt ?? 0) < timing.askedAt) {
-          delete byBooth[boothId];
-        }
-        ledger.put(byBooth, action.payload, timing);
-      }),
+      .addMatcher(
+        endpoints.boothConsole.matchFulfilled,
+        ({byBooth}, action) => {
+          const {boothId} = action.payload;
+          const timing = timingOf(action);
+          // A fresh reading outranks older news, as after a restored backup.
+          if ((byBooth[boothId]?.heardAt ?? 0) < timing.askedAt) {
+            delete byBooth[boothId];
+          }
+          ledger.put(byBooth, action.payload, timing);
+        },
+      ),
 });
 
 /** The newest reply, which alone knows of called cards. */

@@ -35,7 +35,9 @@ export function BoothConsole({boothId, switcher}: Props) {
   const [sheet, setSheet] = useState<SheetName | null>(null);
   const OpenSheet = sheet && SHEETS[sheet];
   // When a card or a sheet goes, another control takes its place under the thumb.
-  const steady = useSteady(`${sheet} ${queue?.queueOpen} ${called.map(card => card.number)}`);
+  const steady = useSteady(
+    `${sheet} ${queue?.queueOpen} ${called.map(card => card.number)}`,
+  );
 
   return (
     <Screen
@@ -60,7 +62,9 @@ export function BoothConsole({boothId, switcher}: Props) {
         <Scroll source={source}>
           <View style={[styles.content, !steady && styles.shifting]}>
             <LineCard queue={queue} />
-            {called.map(card => (<CalledCard key={card.number} boothId={boothId} card={card} />))}
+            {called.map(card => (
+              <CalledCard key={card.number} boothId={boothId} card={card} />
+            ))}
             <QueueControls queue={queue} onOpen={setSheet} />
           </View>
         </Scroll>

@@ -12,7 +12,13 @@ import {Button, Card, Countdown, Fill, Pill, Row, Text} from '../../../ui';
 
 const WITH_BUZZ = {onDone: () => buzz('success')};
 
-export function CalledCard({boothId, card}: {boothId: string; card: ConsoleCard}) {
+export function CalledCard({
+  boothId,
+  card,
+}: {
+  boothId: string;
+  card: ConsoleCard;
+}) {
   const {t} = useText();
   const [skipNoShow] = useSkipNoShowMutation();
   const [serveNumber] = useServeNumberMutation();

@@ -1,8 +1,4 @@
-import {
-  comingNumbers,
-  queueLength,
-  type BoothConsole,
-} from '@companion/core';
+import {comingNumbers, queueLength, type BoothConsole} from '@companion/core';
 import {StyleSheet, View} from 'react-native';
 import {useText} from '../../../hooks/useText';
 import {space} from '../../../theme';
@@ -14,7 +10,11 @@ const COMING_SHOWN = 4;
 
 function Figure({label, value}: {label: string; value: number}) {
   return (
-    <View accessible role="group" aria-label={`${label} ${value}`} style={styles.figure}>
+    <View
+      accessible
+      role="group"
+      aria-label={`${label} ${value}`}
+      style={styles.figure}>
       <Text variant="caption" ink="quiet">
         {label}
       </Text>
