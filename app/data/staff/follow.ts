@@ -1,33 +1,38 @@
-import {isRejectedWithValue} from '@reduxjs/toolkit';
+import type {QueueState} from '@companion/core';
+import {isAnyOf, isRejectedWithValue} from '@reduxjs/toolkit';
 import {heard} from '../../store/actions';
 import {api} from '../../store/api';
 import {toFailure} from '../../store/failure';
 import {listen} from '../../store/listeners';
+import {selectUser} from '../account/slice';
 import {reloadTopic} from '../connection/catchUp';
 import {selectConsole, selectIsBehind} from './slice';
 
 /** The broadcast of a console's own action may just beat the reply, which makes a fetch needless. */
 const OWN_REPLY_MS = 100;
 
+/** Anything but a join, which its broadcast tells in full, may have changed the called cards. */
+const needsFetch = (before?: QueueState, after?: QueueState) =>
+  before &&
+  after &&
+  after.version > before.version &&
+  (after.lastIssued === before.lastIssued ||
+    after.nowServing !== before.nowServing);
+
 listen({
-  actionCreator: heard['queue:update'],
-  async effect(
-    {payload: queue},
-    {dispatch, getState, getOriginalState, delay},
-  ) {
-    const id = queue.boothId;
-    const shown = selectConsole(getOriginalState(), id);
-    // A join is told in full by its broadcast.
-    if (
-      !shown ||
-      (queue.lastIssued > shown.lastIssued &&
-        queue.nowServing === shown.nowServing)
-    ) {
-      return;
-    }
-    await delay(OWN_REPLY_MS);
-    if (selectIsBehind(getState(), id)) {
-      dispatch(api.util.invalidateTags([{type: 'Console', id}]));
+  matcher: isAnyOf(heard['queue:update'], heard['queues:update']),
+  async effect(_action, {dispatch, getState, getOriginalState, delay}) {
+    const changed = selectUser(getState())?.boothIds.filter(id =>
+      needsFetch(
+        selectConsole(getOriginalState(), id),
+        selectConsole(getState(), id),
+      ),
+    );
+    for (const id of changed ?? []) {
+      await delay(OWN_REPLY_MS);
+      if (selectIsBehind(getState(), id)) {
+        dispatch(api.util.invalidateTags([{type: 'Console', id}]));
+      }
     }
   },
 });

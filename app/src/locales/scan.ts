@@ -64,6 +64,13 @@ export const scan = defineTexts({
     'zh-Hans': '已过号',
     'zh-Hant': '已過號',
   },
+  belongsAt: {
+    en: 'Go to {{booth}}',
+    th: 'ไปที่ {{booth}}',
+    ja: '{{booth}} の整理券です',
+    'zh-Hans': '请前往 {{booth}}',
+    'zh-Hant': '請前往 {{booth}}',
+  },
   usedAt: {
     en: 'Used at {{time}}',
     th: 'ใช้เมื่อ {{time}}',
@@ -106,7 +113,7 @@ export const scan = defineTexts({
     'zh-Hans': '还没有结果',
     'zh-Hant': '尚無結果',
   },
-  notYours: {
+  not_yours: {
     en: 'Not yours to scan',
     th: 'ไม่มีสิทธิ์สแกนโค้ดนี้',
     ja: '担当外のコードです',

@@ -23,14 +23,14 @@ export function Viewfinder({onCode, paused, style}: Props) {
   const colors = useColors();
   const {status, request} = useCameraAccess();
   const focused = useIsFocused();
-  const last = useRef({text: '', seenAt: 0});
+  // With two codes in view, the camera reports now one and now the other.
+  const seenAt = useRef(new Map<string, number>());
 
   function see(text: string) {
     const stillThere =
-      text === last.current.text &&
-      Date.now() - last.current.seenAt < OUT_OF_SIGHT_MS;
+      Date.now() - (seenAt.current.get(text) ?? 0) < OUT_OF_SIGHT_MS;
     if (stillThere || !paused) {
-      last.current = {text, seenAt: Date.now()};
+      seenAt.current.set(text, Date.now());
     }
     if (!stillThere && !paused) {
       onCode(text);

@@ -46,15 +46,18 @@ interface Props {
   queue: QueueState;
   /** A sheet's own buttons lie over these. */
   covered?: boolean;
+  /** Leaves the room to what is above. */
+  low?: boolean;
   /** Goes beside Next. */
   children?: ReactNode;
 }
 
 /** For a screen's footer. Next comes last and has one size, so that nothing moves it. */
-export function CallButtons({queue, covered, children}: Props) {
+export function CallButtons({queue, covered, low, children}: Props) {
   const {t} = useText();
   const colors = useColors();
-  const height = clamp(useWindowDimensions().height / 6, 104, 150);
+  const screen = useWindowDimensions();
+  const height = low ? 84 : clamp(screen.height / 6, 104, 150);
   const {call, calling} = useCalling(queue);
   const steady = useSteady(`${queue.nowServing} ${covered}`);
   const next = queue.nowServing + 1;
