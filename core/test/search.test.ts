@@ -49,7 +49,7 @@ describe('names', () => {
     ['a long-vowel mark in hiragana', 'さーくる', 'サークル'],
     ['Simplified', '龙', '龍'],
     ['Traditional', '熊貓', '熊猫'],
-    ['Japanese forms', '竜図', '龙图'],
+    ['Japanese forms', '竜図兎戸挙', '龙图兔户举'],
     ['Taiwanese forms', '里', '裡'],
     ['a variation selector', '葛城', '葛\u{e0100}城'],
   ])('%s makes no difference', (_, query, name) => {

@@ -76,7 +76,7 @@ export function* growTree(
   starts: Terminus[],
 ): Sliced<WayTree> {
   const frontier = new Frontier(graph, starts);
-  for (let reached = 1; frontier.advance(); reached++) {
+  for (let reached = 0; frontier.advance(); reached++) {
     if (reached % CORNERS_PER_SLICE === 0) {
       yield;
     }

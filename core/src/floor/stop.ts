@@ -1,7 +1,6 @@
 import type {Booth, Place} from '../contract/catalogue';
-import {prepare, type Prepared, type Sliced} from '../warming';
+import type {Sliced} from '../warming';
 import type {Spot} from './cells';
-import {isDoorway} from './doors';
 import type {Terminus} from './frontier';
 import type {Plan} from './plan';
 import {
@@ -16,9 +15,8 @@ import {spotsAt} from './spots';
 
 /** A booth or place, as somewhere to walk to. */
 export class Stop {
-  /** Most walks start at an entrance or pass a door, so those keep their ways to everywhere. */
-  readonly tree: Prepared<WayTree> | undefined;
   readonly spots: Spot[];
+  private tree: WayTree | undefined;
   private sighted: Terminus[] | undefined;
 
   constructor(
@@ -26,8 +24,11 @@ export class Stop {
     item: Booth | Place,
   ) {
     this.spots = spotsAt(plan, item);
-    this.tree =
-      'kind' in item && isDoorway(item) ? prepare(this.grow()) : undefined;
+  }
+
+  /** Works out the ways from here to everywhere, so that no later walk here needs a search. */
+  *learnWays(): Sliced<void> {
+    this.tree = yield* growTree(this.plan.graph, this.termini);
   }
 
   /** Whether a walk joins the two without leaving their hall. */
@@ -45,7 +46,7 @@ export class Stop {
       return undefined;
     }
     if (this.tree) {
-      return readLine(this.tree.get(), this.termini, other.termini);
+      return readLine(this.tree, this.termini, other.termini);
     }
     if (other.tree) {
       const back = other.lineTo(this);
@@ -61,9 +62,5 @@ export class Stop {
       sees: graph.seenFrom(spot),
     }));
     return this.sighted;
-  }
-
-  private *grow(): Sliced<WayTree> {
-    return yield* growTree(this.plan.graph, this.termini);
   }
 }

@@ -32,8 +32,9 @@ export function openVenue(floors: Floors): Venue {
     for (const plan of plans.values()) {
       yield* (yield* plan.slices()).graph.link();
     }
+    // Most walks start at an entrance or pass a door.
     for (const {id} of floors.places.filter(isDoorway)) {
-      yield* stop(id)?.tree?.slices() ?? [];
+      yield* stop(id)?.learnWays() ?? [];
     }
   }
 

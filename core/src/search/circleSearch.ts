@@ -2,6 +2,7 @@ import type {Catalogue, Circle} from '../contract/catalogue';
 import {eachInSlices, prepare, type Sliced, type Warmable} from '../warming';
 import {inBoothOrder} from './boothOrder';
 import {fold, literal} from './fold';
+import {hanForms} from './han';
 import {match} from './match';
 import {Rank, Ranking} from './ranking';
 import {indexCircles, type SearchIndex} from './terms';
@@ -43,6 +44,8 @@ export function createCircleSearch({
   }
 
   function* warmUp(): Sliced<void> {
+    yield* ordered.slices();
+    yield* hanForms.slices();
     const built = yield* index.slices();
     yield* eachInSlices(REHEARSAL, 1, query => find(built, query));
   }

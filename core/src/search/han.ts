@@ -1,30 +1,33 @@
 // eslint-disable-next-line @typescript-eslint/triple-slash-reference -- The tables are untyped, and every workspace compiles this file.
 /// <reference path="./opencc.d.ts" />
-import fromHongKong from 'opencc-js/dict/HKVariantsRev';
-import fromJapan from 'opencc-js/dict/JPShinjitaiCharacters';
-import toSimplified from 'opencc-js/dict/TSCharacters';
-import fromTaiwan from 'opencc-js/dict/TWVariantsRev';
+import hongKong from 'opencc-js/dict/HKVariants';
+import japan from 'opencc-js/dict/JPShinjitaiCharactersRev';
+import simplified from 'opencc-js/dict/TSCharacters';
+import taiwan from 'opencc-js/dict/TWVariants';
+import {eachInSlices, prepare, type Sliced} from '../warming';
 
-// Read in place, so that start-up parses nothing. OpenCC's converters would
-// also bring its phrase tables, which convert half a name unlike the whole.
-const TABLE = ['', toSimplified, fromTaiwan, fromHongKong, fromJapan].join('|');
+// OpenCC's converters would also bring its phrase tables, which weigh a
+// megabyte and convert half a name differently from the whole.
+const TABLES = [simplified, taiwan, hongKong, japan];
 
-function nextForm(character: string): string {
-  const entry = `|${character} `;
-  const at = TABLE.indexOf(entry);
-  return at < 0
-    ? character
-    : String.fromCodePoint(TABLE.codePointAt(at + entry.length)!);
+function lastLinked(links: Map<string, string>, form: string): string {
+  const next = links.get(form);
+  return next ? lastLinked(links, next) : form;
 }
+
+/** Links all the forms of each character, so that every one leads to the same. */
+function* linkForms(): Sliced<Map<string, string>> {
+  const links = new Map<string, string>();
+  yield* eachInSlices(TABLES.join('|').split('|'), 600, entry => {
+    const forms = entry.split(' ').map(form => lastLinked(links, form));
+    const common = forms.pop()!;
+    forms.forEach(form => form !== common && links.set(form, common));
+  });
+  return links;
+}
+
+export const hanForms = prepare(linkForms());
 
 /** One character for all of its Simplified, Traditional and Japanese forms. */
-export function commonHanForm(character: string): string {
-  const seen: string[] = [];
-  let form = character;
-  while (!seen.includes(form)) {
-    seen.push(form);
-    form = nextForm(form);
-  }
-  // The tables can lead in a ring (画, 畫, 画), which any form may enter.
-  return seen.slice(seen.indexOf(form)).sort()[0]!;
-}
+export const commonHanForm = (character: string): string =>
+  lastLinked(hanForms.get(), character);
