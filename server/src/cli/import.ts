@@ -1,3 +1,4 @@
+import {tmpdir} from 'node:os';
 import {importEvent, type ImportOptions} from '../import/importEvent';
 import {describeSummary} from '../import/summary';
 import {describeStorage, mayHoldData, withBackend} from '../organiser/storage';
@@ -20,8 +21,11 @@ export async function importFolder(
   {dryRun, prune}: Pick<ImportOptions, 'dryRun' | 'prune'>,
 ) {
   const storage = readStorage();
-  const trial = dryRun && !mayHoldData(storage) && {databaseUrl: ':memory:'};
-  const summary = await withBackend({...storage, ...trial}, backend =>
+  const target =
+    dryRun && !mayHoldData(storage)
+      ? {dataDir: tmpdir(), databaseUrl: ':memory:'}
+      : storage;
+  const summary = await withBackend(target, backend =>
     importEvent(backend, {
       dir,
       dataDir: storage.dataDir,

@@ -58,6 +58,13 @@ export function refuse(text: string, why: string): never {
   throw new Unreadable(`${quote(text)} ${why}`);
 }
 
+/** For a library's failure on a file, whose own words would not help an organiser. */
+export const blame =
+  (why: string) =>
+  (error: unknown): never => {
+    throw error instanceof Unreadable ? error : new Unreadable(why);
+  };
+
 /** Gathers everything to tell the organiser. A problem stops the import; a note does not. */
 export class Findings {
   constructor(

@@ -4,8 +4,8 @@ import {isAbsolute, join, relative, resolve, sep} from 'node:path';
 import {Readable} from 'node:stream';
 import {groupBy, uniq} from 'lodash-es';
 import type {Folder} from './files';
-import {quote, Unreadable, type Findings, type Spot} from './findings';
-import {LIMITS, megabytes} from './limits';
+import {blame, quote, Unreadable, type Findings, type Spot} from './findings';
+import {demandSize, LIMITS} from './limits';
 import type {ImageUse} from './renditions';
 
 const AT_ONCE = 6;
@@ -46,19 +46,11 @@ async function readInside(dir: string, written: string) {
   if (!about.isFile()) {
     throw new Unreadable('is not a file.');
   }
-  if (about.size > LIMITS.imageBytes) {
-    throw new Unreadable(
-      `is ${megabytes(about.size)}. The limit is ${megabytes(LIMITS.imageBytes)}.`,
-    );
-  }
+  demandSize(about.size, LIMITS.imageBytes);
   return readFile(path);
 }
 
-function damaged(error: unknown): never {
-  throw error instanceof Unreadable
-    ? error
-    : new Unreadable('is damaged, or is not a PNG, JPEG or WebP image.');
-}
+const damaged = blame('is damaged, or is not a PNG, JPEG or WebP image.');
 
 async function stagePicture(
   dirs: Dirs,

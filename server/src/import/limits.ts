@@ -1,8 +1,11 @@
+import {Unreadable} from './findings';
+
 const MB = 1024 * 1024;
 
 /** docs/event-folder.md states these. */
 export const LIMITS = {
   tableBytes: 20 * MB,
+  unpackedBytes: 100 * MB,
   rows: 100_000,
   /** The header must be among this many first rows. */
   headerRow: 20,
@@ -16,4 +19,10 @@ export const LIMITS = {
   floorPixels: 25_000_000,
 };
 
-export const megabytes = (bytes: number) => `${Math.ceil(bytes / MB)} MB`;
+export function demandSize(bytes: number, limit: number, verb = 'is') {
+  if (bytes > limit) {
+    throw new Unreadable(
+      `${verb} ${Math.ceil(bytes / MB)} MB. The limit is ${limit / MB} MB.`,
+    );
+  }
+}

@@ -10,24 +10,35 @@ type Holder = Pick<Row<'tickets'>, 'subject' | 'email' | 'userId'>;
 const NOBODY = 'is empty. Give an email or a subject.';
 
 /** A row that no longer names its holder lets go of their account, to be attached afresh. */
-function holderOf(given: Partial<Holder>, before?: Holder): Holder {
+function holderOf(given: Partial<Holder>, before?: Holder): Partial<Holder> {
+  const same = (['subject', 'email'] as const).every(
+    by => given[by] === undefined || given[by] === before?.[by],
+  );
   const {subject = null, email = null} = given;
-  const same = before?.subject === subject && before.email === email;
-  return {subject, email, userId: same ? before.userId : null};
+  return same ? {} : {subject, email, userId: null};
 }
 
 /** Someone on several rows gets all that they grant. */
 export function draftStaff(context: Context): Draft<'staff'>[] {
-  const stored = keyBy(context.stored.staff, 'id');
+  const {staff} = context.stored;
+  const stored = keyBy(staff, 'id');
+  const bySubject = new Map(staff.map(grant => [grant.subject, grant]));
+  const byEmail = new Map(staff.map(grant => [grant.email, grant]));
+
   const people = groupBy(
     context.folder.staff?.entries,
     ({subject, email, at}) => {
       if (!subject && !email) {
         context.findings.problem({...at, column: 'email'}, NOBODY);
       }
-      return exactId(
-        'grants',
-        subject ? `subject ${subject}` : `email ${email}`,
+      // Adding or dropping someone's subject must not leave their old grant behind.
+      const sameEmail = email ? byEmail.get(email) : undefined;
+      const before =
+        (subject && bySubject.get(subject)) ||
+        (subject && sameEmail?.subject ? undefined : sameEmail);
+      return (
+        before?.id ??
+        exactId('grants', subject ? `subject ${subject}` : `email ${email}`)
       );
     },
   );

@@ -83,6 +83,13 @@ export function noteOddities(review: Review, changes: Changes) {
     'without a booth',
     changes.circles.after.filter(circle => circle.boothIds === '[]'),
   );
+  note(
+    'staff',
+    'with nothing granted',
+    changes.staff.added.filter(
+      ({boothIds, gate, prizes}) => boothIds === '[]' && !gate && !prizes,
+    ),
+  );
   const checkpoints = changes.checkpoints.after.length;
   note(
     'prizes',

@@ -45,14 +45,6 @@ function calendarDay(written = 0, month = 0, day = 0): string[] {
 }
 
 function possibleDays(text: string, {dateOrders}: Habits): string[] {
-  if (/^\d{5}$/.test(text)) {
-    const at = new Date(SPREADSHEET_EPOCH + Number(text) * DAY_MS);
-    return calendarDay(
-      at.getUTCFullYear(),
-      at.getUTCMonth() + 1,
-      at.getUTCDate(),
-    );
-  }
   const figures = (
     /^(\d{4})(\d\d)(\d\d)$/.exec(text)?.slice(1) ??
     text.match(/\d+/g) ??
@@ -79,9 +71,17 @@ function possibleDays(text: string, {dateOrders}: Habits): string[] {
   );
 }
 
+/** A date cell that has lost its format shows as a count of days. */
+const spelledOut = (text: string) =>
+  /^\d{5}([.,]\d+)?$/.test(text)
+    ? dateCellText(
+        new Date(SPREADSHEET_EPOCH + Number(text.replace(',', '.')) * DAY_MS),
+      )
+    : plainly(text).replace(/\s+/g, ' ');
+
 /** As `YYYY-MM-DD`. */
 export function date(text: string, habits: Habits): string {
-  const dayOnly = plainly(text).replace(/[t ]0?0:00(:00)?$/, '');
+  const dayOnly = spelledOut(text).replace(/[t ]0?0:00(:00)?$/, '');
   const [day, other] = uniq(possibleDays(dayOnly, habits));
   if (other) {
     refuse(text, `could be ${day} or ${other}. Write it as one of those.`);
@@ -111,8 +111,7 @@ export function clock(text: string): string {
 
 /** In Bangkok, unless it names its zone. */
 export function instant(text: string, habits: Habits): number {
-  const [, day, time, zone] =
-    DATE_AND_CLOCK.exec(plainly(text).replace(/\s+/g, ' ')) ?? [];
+  const [, day, time, zone] = DATE_AND_CLOCK.exec(spelledOut(text)) ?? [];
   if (!day || !time) {
     refuse(text, 'is not a date and time, such as 2027-03-06 14:00.');
   }

@@ -1,9 +1,10 @@
-import {isUtf8} from 'node:buffer';
+import {isAscii, isUtf8} from 'node:buffer';
 import {readFile, stat} from 'node:fs/promises';
 import {CsvError, parse, type Options} from 'csv-parse/sync';
+import {unzipSync} from 'fflate';
 import {maxBy} from 'lodash-es';
-import {Unreadable} from '../findings';
-import {LIMITS, megabytes} from '../limits';
+import {blame, Unreadable} from '../findings';
+import {demandSize, LIMITS} from '../limits';
 
 export type Cell = string | Date;
 
@@ -24,14 +25,27 @@ const CSV: Options = {
   record_delimiter: ['\r\n', '\n', '\r'],
 };
 
-function csvGrid(bytes: Buffer, fit: Fit): Grid {
-  if (!isUtf8(bytes)) {
-    const before = bytes.toString().split('\ufffd', 1).join('');
+/** What Excel's plain "CSV" leaves of a word in Thai or Japanese. */
+const LOST_LETTERS = /(?<=^|[\s,;|"])\?{3}/;
+
+function demandUtf8(bytes: Buffer) {
+  const text = bytes.toString();
+  const [damage, fault] = isUtf8(bytes)
+    ? [
+        isAscii(bytes) ? text.search(LOST_LETTERS) : -1,
+        'has ??? where letters were lost',
+      ]
+    : [text.indexOf('\ufffd'), 'is not UTF-8'];
+  if (damage >= 0) {
     throw new Unreadable(
-      'is not UTF-8. Save it as "CSV UTF-8" or as .xlsx.',
-      before.split('\n').length,
+      `${fault}. Save the original as "CSV UTF-8" or as .xlsx.`,
+      text.slice(0, damage).split('\n').length,
     );
   }
+}
+
+function csvGrid(bytes: Buffer, fit: Fit): Grid {
+  demandUtf8(bytes);
   const separator = maxBy([',', ';', '\t'], delimiter =>
     fit(
       parse(bytes, {
@@ -60,15 +74,25 @@ function numberAsShown(stored: string) {
   return Math.abs(value) < 1e15 ? String(value) : value.toExponential();
 }
 
-async function workbookGrid(bytes: Buffer, fit: Fit): Promise<Grid> {
-  const {default: readWorkbook} = await import('read-excel-file/node');
-  const workbook = await readWorkbook(bytes, {
-    parseNumber: numberAsShown,
-  }).catch(() => {
-    throw new Unreadable(
-      'is damaged, locked with a password, or not an .xlsx workbook. Save it again as .xlsx.',
-    );
+async function readWorkbook(bytes: Buffer) {
+  let unpacked = 0;
+  unzipSync(bytes, {
+    filter: ({originalSize}) => {
+      unpacked += originalSize;
+      return false;
+    },
   });
+  demandSize(unpacked, LIMITS.unpackedBytes, 'unpacks to');
+  const {default: read} = await import('read-excel-file/node');
+  return read(bytes, {parseNumber: numberAsShown});
+}
+
+async function workbookGrid(bytes: Buffer, fit: Fit): Promise<Grid> {
+  const workbook = await readWorkbook(bytes).catch(
+    blame(
+      'is damaged, locked with a password, or not an .xlsx workbook. Save it again as .xlsx.',
+    ),
+  );
   const sheets = workbook.map(({sheet, data}) => {
     const rows = data.map(row =>
       row.map(cell => (cell instanceof Date ? cell : String(cell ?? ''))),
@@ -89,12 +113,7 @@ async function workbookGrid(bytes: Buffer, fit: Fit): Promise<Grid> {
 
 /** A file's cells, by the separator or from the sheet that fits the table best. */
 export async function readGrid(path: string, fit: Fit): Promise<Grid> {
-  const {size} = await stat(path);
-  if (size > LIMITS.tableBytes) {
-    throw new Unreadable(
-      `is ${megabytes(size)}. The limit is ${megabytes(LIMITS.tableBytes)}.`,
-    );
-  }
+  demandSize((await stat(path)).size, LIMITS.tableBytes);
   const read = /\.xlsx$/i.test(path) ? workbookGrid : csvGrid;
   return read(await readFile(path), fit);
 }

@@ -6,7 +6,8 @@ import {LIMITS} from '../limits';
 const THAI_ZERO = 0x0e50;
 const SPREADSHEET_ERROR =
   /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|ERROR!|SPILL!)$/;
-const SHORTENED_NUMBER = /^\d([.,]\d+)?E\+\d+$/i;
+/** `1.2E+15`, `100234.0` or `100,234`. */
+const REFORMATTED = /^(\d([.,]\d+)?E\+\d+|\d{3,}\.0+|[1-9]\d{0,2}(,\d{3})+)$/i;
 
 /** Without the spaces and zero-width marks that copying leaves round a value. */
 export const trimmed = (text: string) =>
@@ -47,10 +48,10 @@ export const paragraph = (text: string) =>
     .replace(/[^\S\n\u3000]+/g, ' ');
 
 export const codeOf = (maxLength: number) => (text: string) =>
-  SHORTENED_NUMBER.test(text)
+  REFORMATTED.test(text)
     ? refuse(
         text,
-        'is a code that a spreadsheet turned into a number, losing digits. Format the column as Text, then paste the codes again from their source.',
+        'is a code that a spreadsheet turned into a number. Format the column as Text, then paste the codes again from their source.',
       )
     : lineOf(maxLength)(text);
 
