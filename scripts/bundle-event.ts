@@ -1,10 +1,10 @@
 /** Puts the event's catalogue and floor images into the app, for a first launch without signal. */
 import {bundleEvent} from './native/bundledEvent';
-import {main, megabytes} from './native/command';
+import {reportingFailure, megabytes} from './native/command';
 import {BUNDLED_EVENT} from './native/paths';
 import {readAppSettings} from './native/settings';
 
-await main(async () => {
+await reportingFailure(async () => {
   const {apiUrl} = readAppSettings({release: false});
   const {catalogue, size} = await bundleEvent(apiUrl, BUNDLED_EVENT);
   const {halls, booths, circles} = catalogue;

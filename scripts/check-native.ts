@@ -4,30 +4,38 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {checkAndroidProject} from './native/android';
 import {checkBundle, folderSize} from './native/bundles';
-import {main, megabytes} from './native/command';
+import {reportingFailure, megabytes} from './native/command';
 import {checkIosProject} from './native/ios';
 import {checkAutolinking, checkCodegen} from './native/linking';
 import {FONTS, ICON_FONTS} from './native/paths';
 
-const STEPS: Record<string, (scratch: string) => string> = {
-  'Android project': checkAndroidProject,
-  'iOS project': checkIosProject,
-  Fonts: () =>
-    `${megabytes(folderSize(FONTS))} for text, ${megabytes(folderSize(ICON_FONTS))} for icons`,
-  Autolinking: checkAutolinking,
-  Codegen: checkCodegen,
-  'Android bundle': scratch => checkBundle('android', scratch),
-  'iOS bundle': scratch => checkBundle('ios', scratch),
-};
+async function step(
+  name: string,
+  check: (scratch: string) => string | Promise<string>,
+) {
+  const scratch = await mkdtemp(join(tmpdir(), 'companion-native-'));
+  await reportingFailure(async () =>
+    console.log(`${name}: ${await check(scratch)}`),
+  );
+  await rm(scratch, {recursive: true});
+}
 
-await main(async () => {
-  for (const [name, step] of Object.entries(STEPS)) {
-    const scratch = await mkdtemp(join(tmpdir(), 'companion-native-'));
-    try {
-      process.stdout.write(`${name}: `);
-      console.log(step(scratch));
-    } finally {
-      await rm(scratch, {recursive: true});
-    }
-  }
-});
+await step('Android project', checkAndroidProject);
+await step('iOS project', checkIosProject);
+await step(
+  'Fonts',
+  () =>
+    `${megabytes(folderSize(FONTS))} for text, ${megabytes(folderSize(ICON_FONTS))} for icons`,
+);
+await Promise.all([
+  step('Autolinking', checkAutolinking),
+  step('Codegen', checkCodegen),
+]);
+
+if (!process.exitCode) {
+  console.log('Bundling and compiling for both systems…');
+  await Promise.all([
+    step('Android bundle', scratch => checkBundle('android', scratch)),
+    step('iOS bundle', scratch => checkBundle('ios', scratch)),
+  ]);
+}

@@ -1,7 +1,7 @@
 /** Gradle and Xcode run this before a release build, so that a slip stops the build and not the app. */
 import assert from 'node:assert/strict';
 import {bundledFrom} from './native/bundledEvent';
-import {main} from './native/command';
+import {reportingFailure} from './native/command';
 import {BUNDLED_EVENT} from './native/paths';
 import {readAppSettings} from './native/settings';
 
@@ -12,7 +12,7 @@ const ANDROID_SIGNING = [
   'COMPANION_KEY_PASSWORD',
 ];
 
-await main(async () => {
+await reportingFailure(async () => {
   const {apiUrl} = readAppSettings({release: true});
   if (process.argv[2] === 'android') {
     const unset = ANDROID_SIGNING.filter(name => !process.env[name]);

@@ -20,12 +20,12 @@ export const folderSize = (folder: string): number =>
   );
 
 /** Bundles and compiles the app as a release build does. */
-export function checkBundle(
+export async function checkBundle(
   platform: 'android' | 'ios',
   scratch: string,
-): string {
+): Promise<string> {
   const script = join(scratch, 'index.js');
-  run(
+  await run(
     process.execPath,
     [
       requireFromApp.resolve('expo/bin/cli'),
@@ -44,7 +44,7 @@ export function checkBundle(
     return `NOT COMPILED, as hermesc has no ${machine} build; ${assets} of images`;
   }
   const bytecode = join(scratch, 'index.hbc');
-  run(join(packageDir('hermes-compiler'), 'hermesc', HERMESC[machine]), [
+  await run(join(packageDir('hermes-compiler'), 'hermesc', HERMESC[machine]), [
     '-emit-binary',
     '-O',
     '-w',

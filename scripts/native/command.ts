@@ -1,22 +1,22 @@
-import {execFileSync} from 'node:child_process';
+import {execFile} from 'node:child_process';
+import {promisify} from 'node:util';
 import {APP} from './paths';
 
 export const megabytes = (bytes: number) => `${(bytes / 1e6).toFixed(1)} MB`;
 
 /** Runs a program in app/ and returns what it printed. */
-export function run(
+export async function run(
   program: string,
   args: string[],
   env: NodeJS.ProcessEnv = {},
-): string {
+): Promise<string> {
   try {
-    return execFileSync(program, args, {
+    const {stdout} = await promisify(execFile)(program, args, {
       cwd: APP,
       env: {...process.env, ...env},
-      encoding: 'utf8',
-      stdio: 'pipe',
       maxBuffer: Infinity,
     });
+    return stdout;
   } catch (error) {
     const {message, stdout} = error as Error & {stdout: string | null};
     throw new Error(`${message}\n${stdout ?? ''}`);
@@ -24,7 +24,9 @@ export function run(
 }
 
 /** Ends a failed script with its message alone. */
-export async function main(script: () => Promise<void>): Promise<void> {
+export async function reportingFailure(
+  script: () => Promise<void>,
+): Promise<void> {
   await script().catch((error: Error) => {
     console.error(`error: ${error.message}`);
     process.exitCode = 1;

@@ -17,8 +17,14 @@ export const nativeDependencies = (): string[] =>
     has(name, 'android'),
   );
 
-const ask = <Reply>(name: string, bin: string, ...args: string[]): Reply =>
-  JSON.parse(run(process.execPath, [join(packageDir(name), bin), ...args]));
+const ask = async <Reply>(
+  name: string,
+  bin: string,
+  ...args: string[]
+): Promise<Reply> =>
+  JSON.parse(
+    await run(process.execPath, [join(packageDir(name), bin), ...args]),
+  );
 
 const askExpo = <Reply>(command: string, platform: string) =>
   ask<Reply>(
@@ -31,17 +37,21 @@ const askExpo = <Reply>(command: string, platform: string) =>
   );
 
 /** Gradle and CocoaPods go by Expo's list of libraries, and React Native's own tools by theirs. */
-export function checkAutolinking(): string {
+export async function checkAutolinking(): Promise<string> {
   const wanted = nativeDependencies();
-  const community = ask<LinkedLibraries>('react-native', 'cli.js', 'config');
+  const community = await ask<LinkedLibraries>(
+    'react-native',
+    'cli.js',
+    'config',
+  );
   for (const platform of ['android', 'ios']) {
-    const {modules} = askExpo<{modules: {packageName: string}[]}>(
+    const {modules} = await askExpo<{modules: {packageName: string}[]}>(
       'resolve',
       platform === 'ios' ? 'apple' : platform,
     );
     for (const {dependencies} of [
       community,
-      askExpo<LinkedLibraries>('react-native-config', platform),
+      await askExpo<LinkedLibraries>('react-native-config', platform),
     ]) {
       const unlinked = difference(
         wanted,
@@ -59,7 +69,7 @@ export function checkAutolinking(): string {
   return `${wanted.length} libraries on both systems`;
 }
 
-export function checkCodegen(scratch: string): string {
+export async function checkCodegen(scratch: string): Promise<string> {
   const specs: string[] = nativeDependencies().flatMap(
     name =>
       requireFromApp(join(packageDir(name), 'package.json')).codegenConfig
@@ -67,7 +77,7 @@ export function checkCodegen(scratch: string): string {
   );
   for (const platform of ['android', 'ios']) {
     const output = join(scratch, platform);
-    run(
+    await run(
       process.execPath,
       [
         join(

@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">展会伙伴</string>
+    <string name="app_name">展会助手</string>
 </resources>

@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">展會夥伴</string>
+    <string name="app_name">展會助手</string>
 </resources>

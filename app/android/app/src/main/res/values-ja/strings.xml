@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">イベントのおとも</string>
+    <string name="app_name">コンベンションガイド</string>
 </resources>

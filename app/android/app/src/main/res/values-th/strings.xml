@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">คู่หูคอนเวนชัน</string>
+    <string name="app_name">คู่หูงานคอนเวนชัน</string>
 </resources>
