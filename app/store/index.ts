@@ -6,7 +6,9 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import {persistStore} from 'redux-persist';
-import {accountSlice, selectUser} from '../data/account/slice';
+import {accountSlice, selectUser, userArrived} from '../data/account/slice';
+import {alertAccessSlice} from '../data/alerts/access';
+import {alertsSlice} from '../data/alerts/slice';
 import {catalogueSlice} from '../data/catalogue/slice';
 import {connectionSlice} from '../data/connection/slice';
 import {favouritesSlice, favouriteTapsSlice} from '../data/favourites/slice';
@@ -29,6 +31,7 @@ const SELDOM = {throttle: 1500};
 
 const personalSlices = combineReducers({
   account: accountSlice.reducer,
+  alerts: alertsSlice.reducer,
   cards: cardsSlice.reducer,
   consoles: consolesSlice.reducer,
   favourites: favouritesSlice.reducer,
@@ -37,11 +40,20 @@ const personalSlices = combineReducers({
   tickets: ticketsSlice.reducer,
 });
 
-const personal: Reducer<ReturnType<typeof personalSlices>> = (state, action) =>
-  personalSlices(signedOut.match(action) ? undefined : state, action);
+const personal: Reducer<ReturnType<typeof personalSlices>> = (
+  state,
+  action,
+) => {
+  const owner = state?.account.user;
+  const ownerHasGone =
+    signedOut.match(action) ||
+    (owner && userArrived(action) && action.payload.id !== owner.id);
+  return personalSlices(ownerHasGone ? undefined : state, action);
+};
 
 const createReducer = () =>
   combineReducers({
+    alertAccess: alertAccessSlice.reducer,
     api: api.reducer,
     catalogue: kept('catalogue', catalogueSlice.reducer),
     connection: kept('connection', connectionSlice.reducer, {

@@ -1,3 +1,4 @@
+import {createAction} from '@reduxjs/toolkit';
 import type {AppThunk} from '../../store';
 import {api, TAGS} from '../../store/api';
 import {toFailure} from '../../store/failure';
@@ -12,6 +13,9 @@ import {ticketsApi} from '../tickets/api';
 import {catchUpEnded, synced} from './slice';
 
 const AFRESH = {forceRefetch: true, subscribe: false};
+
+/** The queues, the cards and the inbox have all been fetched, so each can be judged by the others. */
+export const queuesCaughtUp = createAction('queuesCaughtUp');
 
 interface Source {
   name: string;
@@ -54,6 +58,7 @@ export const catchUp =
       await reloadAll([queues], [myCards, inbox, myTickets]);
       dispatch(synced(Date.now()));
       onQueues?.();
+      dispatch(queuesCaughtUp());
       dispatch(api.util.invalidateTags([...TAGS]));
       const version = selectCatalogue(getState())?.version;
       await Promise.all([

@@ -54,3 +54,7 @@ export const serverNow = (state: RootState): number =>
 
 export const selectIsLive = (state: RootState): boolean =>
   state.connection.status === 'live';
+
+/** The time of the figures on screen, once the connection is lost. Null while they can be trusted. */
+export const selectStaleSince = ({connection}: RootState): number | null =>
+  connection.status === 'lost' ? connection.syncedAt : null;

@@ -10,7 +10,10 @@ const ledger = createLedger<QueueCard>(
   card => card.id,
   card => card.version,
 );
-const initialState: {byId: Ledger<QueueCard>} = {byId: {}};
+const initialState: {byId: Ledger<QueueCard>; loaded: boolean} = {
+  byId: {},
+  loaded: false,
+};
 
 export const cardArrived = isAnyOf(
   heard['card:update'],
@@ -27,7 +30,8 @@ export const cardsSlice = createSlice({
       .addMatcher(cardArrived, ({byId}, action) =>
         ledger.put(byId, action.payload, timingOf(action)),
       )
-      .addMatcher(myCards.matchFulfilled, ({byId}, action) =>
-        ledger.replace(byId, action.payload, timingOf(action)),
-      ),
+      .addMatcher(myCards.matchFulfilled, (state, action) => {
+        ledger.replace(state.byId, action.payload, timingOf(action));
+        state.loaded = true;
+      }),
 });

@@ -1,8 +1,10 @@
 import {
   isActive,
   isInLine,
+  NEAR_DISTANCE,
   peopleAhead,
   statusAt,
+  statusInLine,
   waitMinutes,
   type QueueCard,
   type QueueState,
@@ -22,11 +24,15 @@ function bringUpToDate(
   latest: QueueState | undefined,
   now: number,
 ): LiveCard {
-  const status = statusAt(card, now);
+  const recorded = statusAt(card, now);
   const queue =
-    isActive(status) && latest && latest.version > card.queue.version
+    isActive(recorded) && latest && latest.version > card.queue.version
       ? latest
       : card.queue;
+  // The public figures can get through when the user's own cannot, as while the account service is down.
+  const status = isInLine(recorded)
+    ? statusInLine(queue.nowServing, card.number)
+    : recorded;
   return {
     ...card,
     status,
@@ -51,3 +57,11 @@ export function readCards(state: RootState): LiveCard[] {
     card => -Date.parse(card.createdAt),
   );
 }
+
+/** The turns that pass before a card in line becomes near, in minutes. */
+export const minutesUntilNear = ({queue, number}: LiveCard): number =>
+  waitMinutes(queue, number - NEAR_DISTANCE + 1);
+
+/** How long the holder can stay away: until the card is near, or less if the walk is long. */
+export const minutesToSpare = (card: LiveCard, walkMinutes: number): number =>
+  Math.floor(Math.min(minutesUntilNear(card), card.waitMinutes - walkMinutes));

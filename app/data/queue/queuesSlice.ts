@@ -23,6 +23,11 @@ export const queuesSlice = createSlice({
       .addCase(heard['queue:update'], ({byBooth}, action) =>
         ledger.put(byBooth, action.payload, timingOf(action)),
       )
+      .addCase(heard['queues:update'], ({byBooth}, action) =>
+        action.payload.forEach(queue =>
+          ledger.put(byBooth, queue, timingOf(action)),
+        ),
+      )
       .addMatcher(cardArrived, ({byBooth}, action) =>
         ledger.put(byBooth, action.payload.queue, timingOf(action)),
       )

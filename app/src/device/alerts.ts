@@ -58,6 +58,8 @@ export const alerts: Alerts = {
     return permission();
   },
 
+  isBlocked: async category => onAndroid && notifee.isChannelBlocked(category),
+
   openSettings() {
     if (onAndroid) {
       void notifee.openNotificationSettings();
@@ -78,6 +80,7 @@ export const alerts: Alerts = {
   },
 
   cancel: id => notifee.cancelNotification(id),
+  cancelAll: () => notifee.cancelAllNotifications(),
 
   async keepAlive(notice) {
     if (onAndroid) {

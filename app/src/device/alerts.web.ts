@@ -23,10 +23,16 @@ async function show({id, title, body, link}: Alert) {
   shown.set(id, notification);
 }
 
+async function cancel(id: string) {
+  window.clearTimeout(scheduled.get(id));
+  shown.get(id)?.close();
+}
+
 export const alerts: Alerts = {
   background: 'none',
   permission,
   show,
+  cancel,
 
   async requestPermission() {
     await window.Notification?.requestPermission();
@@ -41,9 +47,8 @@ export const alerts: Alerts = {
     );
   },
 
-  async cancel(id) {
-    window.clearTimeout(scheduled.get(id));
-    shown.get(id)?.close();
+  async cancelAll() {
+    await Promise.all([...shown.keys(), ...scheduled.keys()].map(cancel));
   },
 
   onOpen(handler) {
@@ -53,6 +58,7 @@ export const alerts: Alerts = {
     };
   },
 
+  isBlocked: async () => false,
   openSettings() {},
   keepAlive: async () => {},
   initialLink: async () => null,

@@ -1,4 +1,4 @@
-import type {Category, Locale} from '@companion/core';
+import type {Category, InboxItem, Locale} from '@companion/core';
 import type {ImageSource} from 'expo-image';
 import type {ReactNode} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
@@ -50,16 +50,26 @@ export interface Alerts {
   background: 'service' | 'reminder' | 'none';
   permission(): Promise<Permission>;
   requestPermission(): Promise<Permission>;
+  /** Android lets the user block one category in the system's settings. */
+  isBlocked(category: Category): Promise<boolean>;
   openSettings(): void;
   show(alert: Alert): Promise<void>;
   /** Replaces the scheduled alert with the same id. */
   schedule(alert: Alert & {at: number}): Promise<void>;
   cancel(id: string): Promise<void>;
+  cancelAll(): Promise<void>;
   /** Keeps the app running behind this notice, on Android. Null lets it rest. */
   keepAlive(notice: OngoingNotice | null): Promise<void>;
   /** The alert that started the app. Ask after subscribing to onOpen, so that no tap falls between. */
   initialLink(): Promise<string | null>;
   onOpen(handler: (link: string) => void): () => void;
+}
+
+export interface PushService {
+  /** The handle that the server records for this phone. */
+  register(): Promise<string>;
+  /** A message may come late, or more than once. */
+  onMessage(handler: (message: InboxItem) => void): () => void;
 }
 
 export interface FloorImages {

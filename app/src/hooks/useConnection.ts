@@ -1,19 +1,20 @@
 import {useEffect} from 'react';
-import {selectUserId} from '../../data/account/slice';
-import {stayCurrent} from '../../data/connection/stayCurrent';
-import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {runServices} from '../../data/connection/services';
+import type {AppStore} from '../../store';
+import {useAppStore} from '../../store/hooks';
 
-let disconnect: (() => void) | undefined;
+let running: {store: AppStore; stop(): void} | undefined;
 
 /**
- * Owns the socket, with a new one for each account. Unmounting leaves it open:
- * Android may close the screens while the queue's service runs on.
+ * Starts the socket and the alerts. Unmounting leaves them running: Android
+ * may close the screens while the queue's service runs on.
  */
 export function useConnection() {
-  const dispatch = useAppDispatch();
-  const userId = useAppSelector(selectUserId);
+  const store = useAppStore();
   useEffect(() => {
-    disconnect?.();
-    disconnect = dispatch(stayCurrent());
-  }, [dispatch, userId]);
+    if (running?.store !== store) {
+      running?.stop();
+      running = {store, stop: runServices(store)};
+    }
+  }, [store]);
 }

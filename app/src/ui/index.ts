@@ -9,6 +9,7 @@ export * from './Icon';
 export * from './LanguageList';
 export * from './List';
 export * from './MissingScreen';
+export * from './Pass';
 export * from './Picture';
 export * from './Pill';
 export * from './QrCode';

@@ -1,6 +1,42 @@
-import {Screen} from '../../ui';
+import {selectUserId} from '../../../data/account/slice';
+import {useCatchUp} from '../../../data/connection/hooks';
+import {selectTickets} from '../../../data/tickets/slice';
+import {useAppSelector} from '../../../store/hooks';
+import {useText} from '../../hooks/useText';
+import {Card, EmptyState, Pending, Screen, Scroll, StaleNotice} from '../../ui';
+import {EntryTickets} from './parts/EntryTickets';
+import {QueueCards} from './parts/QueueCards';
+import {VisitorScreen} from './parts/VisitorScreen';
 
-// Not built yet.
 export function TicketsScreen() {
-  return <Screen title="Tickets">{null}</Screen>;
+  const {t} = useText();
+  const source = useCatchUp();
+  const userId = useAppSelector(selectUserId);
+  const tickets = useAppSelector(selectTickets);
+  if (!userId) {
+    return <VisitorScreen />;
+  }
+  return (
+    <Screen title={t('common.tickets')}>
+      <Scroll source={source}>
+        <StaleNotice />
+        {tickets?.length ? (
+          <EntryTickets tickets={tickets} />
+        ) : (
+          <Card>
+            {tickets ? (
+              <EmptyState
+                icon="ticket-outline"
+                title={t('tickets.none')}
+                hint={t('tickets.noneHint')}
+              />
+            ) : (
+              <Pending source={source} />
+            )}
+          </Card>
+        )}
+        <QueueCards />
+      </Scroll>
+    </Screen>
+  );
 }

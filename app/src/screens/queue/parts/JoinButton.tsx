@@ -1,30 +1,73 @@
+import {isFull} from '@companion/core';
+import {StyleSheet} from 'react-native';
+import {askForAlerts} from '../../../../data/alerts/access';
 import {useJoinQueueMutation} from '../../../../data/queue/api';
-import {useQueue} from '../../../../data/queue/hooks';
+import {useCardAt, useQueue} from '../../../../data/queue/hooks';
+import type {Failure} from '../../../../store/failure';
+import {useAppDispatch} from '../../../../store/hooks';
 import {useAction} from '../../../hooks/useAction';
 import {useText} from '../../../hooks/useText';
 import {rootNavigation} from '../../../navigation/routes';
-import {Button} from '../../../ui';
+import {Button, Row} from '../../../ui';
 
 const openCard = (cardId: string) =>
-  rootNavigation.navigate('QueueCard', {cardId});
+  rootNavigation.navigate('QueueCard', {cardId}, {pop: true});
 
-/** Nothing, unless the booth's queue is open. */
+const openTickets = () =>
+  rootNavigation.navigate('Tabs', {screen: 'Tickets'}, {pop: true});
+
+function useJoin() {
+  const {t} = useText();
+  const dispatch = useAppDispatch();
+  const [joinQueue] = useJoinQueueMutation();
+  return useAction(joinQueue, {
+    onDone(card) {
+      openCard(card.id);
+      void dispatch(askForAlerts());
+    },
+    remedy({reason, params: {cardId}}: Failure) {
+      if (reason === 'too_many_cards') {
+        return {label: t('queue.viewCards'), onPress: openTickets};
+      }
+      return cardId
+        ? {label: t('queue.viewCard'), onPress: () => openCard(String(cardId))}
+        : undefined;
+    },
+  });
+}
+
+/** Get Queue Card while the booth's queue is open, beside a holder's way to their card. */
 export function JoinButton({boothId}: {boothId: string}) {
   const {t} = useText();
-  const [joinQueue] = useJoinQueueMutation();
-  const {run, busy} = useAction(joinQueue, {
-    onDone: card => openCard(card.id),
-    remedy: ({params: {cardId}}) =>
-      cardId
-        ? {label: t('queue.viewCard'), onPress: () => openCard(String(cardId))}
-        : undefined,
-  });
-  return useQueue(boothId)?.queueOpen ? (
-    <Button
-      icon="ticket-outline"
-      label={t('queue.getCard')}
-      busy={busy}
-      onPress={() => run({id: boothId})}
-    />
+  const {run, busy} = useJoin();
+  const queue = useQueue(boothId);
+  const held = useCardAt(boothId);
+  const card = busy ? undefined : held;
+  const noRoom = !held && !!queue && isFull(queue);
+  return queue?.queueOpen || card ? (
+    <Row wrap gap="sm">
+      {queue?.queueOpen && (
+        <Button
+          kind={card || noRoom ? 'outlined' : 'filled'}
+          icon={card || noRoom ? undefined : 'ticket-outline'}
+          label={t(noRoom ? 'failures.queue_full' : 'queue.getCard')}
+          disabled={noRoom}
+          busy={busy}
+          onPress={() => run({id: boothId})}
+          style={styles.button}
+        />
+      )}
+      {card && (
+        <Button
+          icon="ticket-confirmation"
+          label={t('queue.number', {number: card.number})}
+          aria-label={t('queue.yourCard', {number: card.number})}
+          onPress={() => openCard(card.id)}
+          style={styles.button}
+        />
+      )}
+    </Row>
   ) : null;
 }
+
+const styles = StyleSheet.create({button: {flexGrow: 1, maxWidth: '100%'}});

@@ -1,21 +1,38 @@
-import {queueLength, waitMinutes} from '@companion/core';
-import {useQueue} from '../../../../data/queue/hooks';
+import {isInLine} from '@companion/core';
+import {StyleSheet, View} from 'react-native';
+import {useCardAt, useQueue} from '../../../../data/queue/hooks';
 import {useText} from '../../../hooks/useText';
-import {StatTile, StatTiles} from '../../../ui';
+import {space} from '../../../theme';
+import {Fill, Pill, Row} from '../../../ui';
+import {Figures} from './Figures';
+import {Freshness} from './Freshness';
+import {OpenPill} from './QueuePill';
 
-/** What someone would be joining. Nothing for a booth without a queue. */
+/** What someone would be joining, or a holder's own place. Nothing for a booth without a queue. */
 export function QueueFacts({boothId}: {boothId: string}) {
   const {t} = useText();
   const queue = useQueue(boothId);
-  return queue ? (
-    <StatTiles>
-      <StatTile label={t('queue.nowServing')} value={queue.nowServing} />
-      <StatTile label={t('queue.inLine')} value={queueLength(queue)} />
-      <StatTile
-        label={t('queue.wait')}
-        value={Math.ceil(waitMinutes(queue))}
-        unit={t('queue.minutesUnit')}
+  const card = useCardAt(boothId);
+  if (!queue) {
+    return null;
+  }
+  const left = (queue.lastNumber ?? 0) - queue.lastIssued;
+  return (
+    <View style={styles.facts}>
+      <Row wrap gap="xs">
+        <OpenPill queue={queue} />
+        {queue.queueOpen && left > 0 && (
+          <Pill tone="urgent" label={t('queue.left', {left})} />
+        )}
+        <Fill />
+        <Freshness />
+      </Row>
+      <Figures
+        queue={queue}
+        number={card && isInLine(card.status) ? card.number : undefined}
       />
-    </StatTiles>
-  ) : null;
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({facts: {gap: space.sm}});

@@ -1,0 +1,96 @@
+import {localize, type InboxItem} from '@companion/core';
+import {AppState} from 'react-native';
+import {alerts} from '../../src/device/alerts';
+import {buzz} from '../../src/device/buzz';
+import type {Alert} from '../../src/device/types';
+import {openLink} from '../../src/navigation/links';
+import {rootNavigation} from '../../src/navigation/routes';
+import {showToast, type Toast} from '../../src/ui/toasts';
+import type {AppThunk, RootState} from '../../store';
+import {selectLocale} from '../preferences/slice';
+import {queueApi} from '../queue/api';
+import {alertIdOf, isDue} from './due';
+import {alertRaised} from './slice';
+import {linkOf} from './targets';
+import {selectTranslator} from './wording';
+
+const LOOKS: Record<InboxItem['kind'], Pick<Toast, 'icon' | 'tone'>> = {
+  near: {icon: 'walk', tone: 'urgent'},
+  called: {icon: 'bell-ring', tone: 'go'},
+  queue_ended: {icon: 'store-off-outline', tone: 'urgent'},
+  outbid: {icon: 'gavel', tone: 'urgent'},
+  announcement: {icon: 'bullhorn-outline', tone: 'accent'},
+};
+
+const toasts = new Map<string, () => void>();
+
+/** Or about to be: a card that starts near is alerted before the reply to its join. */
+function isCardOnScreen(state: RootState, {kind, targetId}: InboxItem) {
+  const route = rootNavigation.isReady() && rootNavigation.getCurrentRoute();
+  const {cardId} = ((route && route.params) || {}) as {cardId?: string};
+  const isJoining = Object.values(state.api.mutations).some(
+    call =>
+      call?.endpointName === queueApi.endpoints.joinQueue.name &&
+      call.status === 'pending',
+  );
+  return cardId === targetId || (kind === 'near' && isJoining);
+}
+
+function toastOf(state: RootState, item: InboxItem, alert: Alert): Toast {
+  const t = selectTranslator(state);
+  const headline = {...LOOKS[item.kind], title: alert.title};
+  // More would cover the number, and the card says the rest.
+  return isCardOnScreen(state, item)
+    ? headline
+    : {
+        ...headline,
+        body: alert.body,
+        action: {
+          label: t(
+            item.category === 'queue' ? 'queue.viewCard' : 'alerts.open',
+          ),
+          onPress: () => openLink(alert.link),
+        },
+      };
+}
+
+/** Gives a notification its one alert. One that cannot be shown stays due, for when the app is next opened. */
+export const raise =
+  (item: InboxItem): AppThunk =>
+  (dispatch, getState) => {
+    const state = getState();
+    const inFront = AppState.currentState === 'active';
+    const canShow = inFront || state.alertAccess.permission === 'granted';
+    if (!canShow || !isDue(state, item)) {
+      return;
+    }
+    dispatch(alertRaised(item.id));
+    const alert = {
+      id: alertIdOf(item),
+      title: localize(item.title, selectLocale(state)),
+      body: localize(item.body, selectLocale(state)),
+      link: linkOf(item),
+      channel: {
+        id: item.category,
+        name: selectTranslator(state)(`alerts.${item.category}`),
+      },
+    };
+    if (inFront) {
+      toasts.set(alert.id, showToast(toastOf(state, item, alert)));
+      buzz('alert');
+    } else {
+      void alerts.show(alert);
+    }
+  };
+
+export function takeDown(alertId: string) {
+  toasts.get(alertId)?.();
+  toasts.delete(alertId);
+  void alerts.cancel(alertId);
+}
+
+export function takeAllDown() {
+  toasts.forEach(dismiss => dismiss());
+  toasts.clear();
+  void alerts.cancelAll();
+}
