@@ -5,6 +5,11 @@ import mapValues from 'lodash/mapValues';
 /** Wipes everything personal. `expired` is for a session that ended without the user asking. */
 export const signedOut = createAction<{expired: boolean}>('signedOut');
 
+/** A call found that the provider has ended the session, or that the server has no such account. */
+export const sessionRefused = createAction<{noAccount: boolean}>(
+  'sessionRefused',
+);
+
 /** A reply showed that the server's clock is ahead of the phone's by between these two figures. */
 export const clockCompared = createAction<{atLeast: number; atMost: number}>(
   'clockCompared',

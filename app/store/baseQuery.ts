@@ -10,7 +10,7 @@ import {
   type BaseQueryFn,
 } from '@reduxjs/toolkit/query';
 import {settings} from '../src/device/settings';
-import {clockCompared, signedOut} from './actions';
+import {clockCompared, sessionRefused} from './actions';
 import {failure, type Failure} from './failure';
 import {accessToken} from './tokens';
 
@@ -107,7 +107,7 @@ async function exchangeSignedIn(
       ? {error: failure('unauthenticated')}
       : await exchange(call, token, deadline, context);
   if (token === null || outcome.error?.reason === 'no_account') {
-    context.dispatch(signedOut({expired: true}));
+    context.dispatch(sessionRefused({noAccount: token !== null}));
   } else if (outcome.error?.reason === 'unauthenticated' && !rejected) {
     return exchangeSignedIn(call, deadline, context, token);
   }

@@ -6,7 +6,10 @@ export const accountApi = api.injectEndpoints({
     me: build.query(fromRoute(routes.me)),
     signIn: build.mutation(fromRoute(routes.signIn)),
     updateMe: build.mutation(fromRoute(routes.updateMe)),
+    deleteMe: build.mutation(fromRoute(routes.deleteMe)),
+    // As a mutation, so that the reply is not cached.
+    exportMe: build.mutation(fromRoute(routes.exportMe)),
   }),
 });
 
-export const {useUpdateMeMutation} = accountApi;
+export const {useUpdateMeMutation, useDeleteMeMutation} = accountApi;

@@ -1,5 +1,6 @@
+import {createAction} from '@reduxjs/toolkit';
 import type {AppThunk} from '../../store';
-import {signedOut} from '../../store/actions';
+import {sessionRefused, signedOut} from '../../store/actions';
 import {api} from '../../store/api';
 import {listen} from '../../store/listeners';
 import {holdTokens, revokeTokens} from '../../store/tokens';
@@ -48,5 +49,30 @@ listen({
     ].forEach(call => call.abort());
     dispatch(api.util.resetApiState());
     await revokeTokens();
+  },
+});
+
+/** Follows the sign-out, once a deletion that this phone asked for is known to have worked. */
+export const accountDeleted = createAction('accountDeleted');
+
+const leaveDeletedAccount = (): AppThunk => dispatch => {
+  dispatch(signedOut({expired: false}));
+  dispatch(accountDeleted());
+};
+
+listen({
+  matcher: accountApi.endpoints.deleteMe.matchFulfilled,
+  effect: (_action, {dispatch}) => dispatch(leaveDeletedAccount()),
+});
+
+listen({
+  actionCreator: sessionRefused,
+  effect({payload: {noAccount}}, {dispatch, getState}) {
+    const {user, deletionAsked} = getState().personal.account;
+    if (noAccount && deletionAsked) {
+      dispatch(leaveDeletedAccount());
+    } else if (user) {
+      dispatch(signedOut({expired: true}));
+    }
   },
 });

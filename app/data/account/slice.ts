@@ -8,10 +8,12 @@ interface Account {
   user: User | null;
   /** The session ended by itself, and Sign In has yet to be shown. */
   expired: boolean;
+  /** This phone has asked for the account to be deleted, whether or not it heard back. */
+  deletionAsked?: boolean;
 }
 
 const initialState: Account = {user: null, expired: false};
-const {me, signIn, updateMe} = accountApi.endpoints;
+const {me, signIn, updateMe, deleteMe} = accountApi.endpoints;
 
 export const userArrived = isAnyOf(
   me.matchFulfilled,
@@ -31,6 +33,9 @@ export const accountSlice = createSlice({
     builder
       .addCase(signedOut, (state, {payload}) => {
         state.expired = payload.expired;
+      })
+      .addMatcher(deleteMe.matchPending, state => {
+        state.deletionAsked = true;
       })
       .addMatcher(userArrived, (state, {payload}) => {
         state.user = payload;

@@ -7,6 +7,7 @@ export {console} from './console';
 export {failures} from './failures';
 export {home} from './home';
 export {privacy} from './privacy';
+export {profile} from './profile';
 export {queue} from './queue';
 export {scan} from './scan';
 export {tickets} from './tickets';
