@@ -9,6 +9,7 @@ import {persistStore} from 'redux-persist';
 import {accountSlice, selectUser, userArrived} from '../data/account/slice';
 import {alertAccessSlice} from '../data/alerts/access';
 import {alertsSlice} from '../data/alerts/slice';
+import {auctionSlice} from '../data/auction/slice';
 import {catalogueSlice} from '../data/catalogue/slice';
 import {connectionSlice} from '../data/connection/slice';
 import {favouritesSlice, favouriteTapsSlice} from '../data/favourites/slice';
@@ -18,6 +19,7 @@ import {newsSlice} from '../data/notifications/newsSlice';
 import {preferencesSlice} from '../data/preferences/slice';
 import {cardsSlice} from '../data/queue/cardsSlice';
 import {queuesSlice} from '../data/queue/queuesSlice';
+import {rallySlice} from '../data/rally/slice';
 import {consolesSlice} from '../data/staff/slice';
 import {ticketsSlice} from '../data/tickets/slice';
 import {signedOut} from './actions';
@@ -37,6 +39,7 @@ const personalSlices = combineReducers({
   favourites: favouritesSlice.reducer,
   inbox: inboxSlice.reducer,
   position: positionSlice.reducer,
+  rally: rallySlice.reducer,
   tickets: ticketsSlice.reducer,
 });
 
@@ -55,6 +58,7 @@ const createReducer = () =>
   combineReducers({
     alertAccess: alertAccessSlice.reducer,
     api: api.reducer,
+    auction: auctionSlice.reducer,
     catalogue: kept('catalogue', catalogueSlice.reducer),
     connection: kept('connection', connectionSlice.reducer, {
       whitelist: ['syncedAt', 'clockOffset'],

@@ -1,6 +1,64 @@
-import {Screen} from '../../ui';
+import {selectUserId} from '../../../data/account/slice';
+import {useRally} from '../../../data/rally/hooks';
+import {useAppSelector} from '../../../store/hooks';
+import {useText} from '../../hooks/useText';
+import type {ScreenProps} from '../../navigation/routes';
+import {askToSignIn} from '../../navigation/signInGate';
+import {
+  Button,
+  Divider,
+  EmptyState,
+  Pending,
+  Screen,
+  Scroll,
+  StaleNotice,
+  Text,
+} from '../../ui';
+import {PrizeCard} from './parts/PrizeCard';
+import {StampGrid} from './parts/StampGrid';
 
-// Not built yet.
-export function RallyScreen() {
-  return <Screen title="Rally">{null}</Screen>;
+export function RallyScreen({navigation}: ScreenProps<'Rally'>) {
+  const {t} = useText();
+  const {rally, source} = useRally();
+  const userId = useAppSelector(selectUserId);
+  const total = rally?.checkpoints.length ?? 0;
+
+  async function scan() {
+    if (userId || (await askToSignIn())) {
+      navigation.navigate('RallyScan');
+    }
+  }
+
+  return (
+    <Screen
+      title={t('common.rally')}
+      footer={
+        total > 0 && (
+          <Button icon="qrcode-scan" label={t('rally.scan')} onPress={scan} />
+        )
+      }>
+      <Scroll source={source}>
+        <StaleNotice />
+        {!rally && <Pending source={source} />}
+        {rally && total === 0 && (
+          <EmptyState icon="stamper" title={t('rally.empty')} />
+        )}
+        {rally && total > 0 && (
+          <>
+            <Text variant="title">
+              {t('rally.progress', {collected: rally.collected, total})}
+            </Text>
+            <Text variant="small" ink="quiet">
+              {t('rally.lead')}
+            </Text>
+            <StampGrid checkpoints={rally.checkpoints} />
+            {rally.prizes.length > 0 && <Divider label={t('rally.prizes')} />}
+            {rally.prizes.map(prize => (
+              <PrizeCard key={prize.id} prize={prize} />
+            ))}
+          </>
+        )}
+      </Scroll>
+    </Screen>
+  );
 }
