@@ -14,7 +14,7 @@ import type {Db} from '../db/tables';
 
 const PROMPTS = {
   checkpoint: {
-    th: 'สแกนด้วย QR Rally ในแอปเพื่อสะสมตราประทับ',
+    th: 'สแกนด้วย QR แรลลี่ ในแอปเพื่อสะสมตราประทับ',
     en: 'Scan with QR Rally in the app to collect a stamp',
     ja: 'アプリのQRラリーでスキャンしてスタンプを集めよう',
     'zh-Hans': '在应用内扫码集章',
@@ -24,8 +24,8 @@ const PROMPTS = {
     th: 'สแกนเพื่อรับบัตรคิว',
     en: 'Scan to get a queue card',
     ja: 'スキャンして整理券を受け取る',
-    'zh-Hans': '扫码取号',
-    'zh-Hant': '掃碼領取號碼牌',
+    'zh-Hans': '扫码领取排队卡',
+    'zh-Hant': '掃碼領取排隊卡',
   },
   booth: {
     th: 'สแกนเพื่อดูบูธนี้ในแอป',

@@ -35,7 +35,7 @@ export type Changes = {[Name in FileName]: Change<StoredRow<Name>>};
 
 interface Planner<Name extends FileName> {
   draft(context: Context): Draft<Name>[];
-  /** What a new row has where the file lacks the column. */
+  /** What a new row has in the columns that its draft leaves out, unless that is null. */
   blank?: AnyRow;
   unordered?: boolean;
 }
@@ -47,7 +47,7 @@ const PLANNERS: {[Name in FileName]: Planner<Name>} = {
     draft: draftBooths,
     blank: {queueEnabled: 0, plannedServiceMin: DEFAULT_SERVICE_MIN},
   },
-  places: {draft: draftPlaces, blank: {leadsTo: null}},
+  places: {draft: draftPlaces},
   circles: {
     draft: draftCircles,
     blank: {description: '{}', tags: '[]', socialLinks: '[]'},
@@ -57,11 +57,18 @@ const PLANNERS: {[Name in FileName]: Planner<Name>} = {
     blank: {boothIds: '[]', gate: 0, prizes: 0},
     unordered: true,
   },
-  tickets: {draft: draftTickets, blank: {status: 'valid'}, unordered: true},
+  tickets: {
+    draft: draftTickets,
+    blank: {status: 'valid', deskManaged: 0},
+    unordered: true,
+  },
   checkpoints: {draft: draftCheckpoints},
-  prizes: {draft: draftPrizes},
+  prizes: {draft: draftPrizes, blank: {claimed: 0}},
   artworks: {draft: draftArtworks},
-  lots: {draft: draftLots},
+  lots: {
+    draft: draftLots,
+    blank: {extendedMs: 0, announcedStatus: 'scheduled', version: 0},
+  },
 };
 
 function compare(name: FileName, context: Context): Change<AnyRow> {

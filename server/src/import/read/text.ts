@@ -1,9 +1,9 @@
+import {plainDigits} from '@companion/core';
 import {uniq} from 'lodash-es';
 import {z} from 'zod';
 import {refuse} from '../findings';
 import {LIMITS} from '../limits';
 
-const THAI_ZERO = 0x0e50;
 const SPREADSHEET_ERROR =
   /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|ERROR!|SPILL!)$/;
 /** `1.2E+15`, `100234.0` or `100,234`. */
@@ -14,11 +14,7 @@ export const trimmed = (text: string) =>
   text.replace(/^[\s\u200b]+|(?<![\s\u200b])[\s\u200b]+$/g, '');
 
 /** With Thai and full-width digits and signs as ASCII, in lower case. */
-export const plainly = (text: string) =>
-  text
-    .normalize('NFKC')
-    .replace(/[๐-๙]/g, digit => String(digit.charCodeAt(0) - THAI_ZERO))
-    .toLowerCase();
+export const plainly = (text: string) => plainDigits(text).toLowerCase();
 
 /** For comparing headers and fixed words: `First Aid` is `first-aid`. */
 export const letters = (text: string) =>

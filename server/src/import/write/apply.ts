@@ -45,7 +45,7 @@ export async function applyChanges(work: Work, changes: Changes) {
   }
   for (const name of FILE_NAMES) {
     const {added, changed, reordered} = changes[name];
-    await upsert(work, name, added);
+    await work.insertAll(tableOf(name), added);
     await upsert(work, name, [...changed, ...reordered]);
   }
 
