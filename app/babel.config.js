@@ -2,6 +2,9 @@ const path = require('node:path');
 
 const SETTINGS = path.join(__dirname, 'src/device/settings.ts');
 
+// Keeps the platform's own fetch. Expo's decodes each reply to RTK Query in JavaScript, twice.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
 module.exports = {
   presets: ['babel-preset-expo'],
   overrides: [

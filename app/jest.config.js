@@ -16,9 +16,6 @@ const UNCOMPILED = [
   'supercluster',
 ];
 
-// Expo's own fetch is a native module. With this set, tests get Node's and can call a real server.
-process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
-
 module.exports = {
   preset: 'jest-expo',
   resolver: 'react-native-worklets/jest/resolver',
