@@ -1,7 +1,8 @@
-import {sortBy, truncate} from 'lodash-es';
+import {groupBy, sortBy, truncate} from 'lodash-es';
 import {UsageError} from '../usageError';
 
-const PROBLEMS_SHOWN = 200;
+/** One spoilt column of a long file must not bury the other problems. */
+const PROBLEMS_SHOWN_A_COLUMN = 500;
 const NAMES_SHOWN = 12;
 
 export interface Spot {
@@ -37,7 +38,11 @@ export class ImportRefused extends UsageError {
   constructor(readonly problems: Finding[]) {
     super(
       [
-        ...firstOf(problems.map(describeFinding), PROBLEMS_SHOWN),
+        ...Object.values(
+          groupBy(problems, ({file, column}) => `${file} ${column}`),
+        ).flatMap(alike =>
+          firstOf(alike.map(describeFinding), PROBLEMS_SHOWN_A_COLUMN),
+        ),
         `${counted(problems.length, 'problem')}. Nothing was changed.`,
       ].join('\n'),
     );

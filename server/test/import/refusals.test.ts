@@ -2,6 +2,7 @@ import {readdir} from 'node:fs/promises';
 import {zipSync} from 'fflate';
 import {expect, test} from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
+import {ImportRefused} from '../../src/import/findings';
 import {LIMITS} from '../../src/import/limits';
 import {csv, edited, EVENT, SHEETS, tryImport} from './folder';
 
@@ -212,6 +213,21 @@ test('one table in two files is refused', async () => {
   expect(problems).toEqual([
     'tickets.xlsx: holds the same table as tickets.csv. Keep one.',
   ]);
+});
+
+test('thousands of faults in one column do not hide a fault in another', () => {
+  const spoilt = Array(2000).fill({
+    file: 'tickets.csv',
+    column: 'code',
+    message: 'spoilt',
+  });
+  const {message} = new ImportRefused([
+    ...spoilt,
+    {file: 'tickets.csv', row: 9, column: 'type', message: 'is empty.'},
+  ]);
+  expect(message).toContain(
+    'and 1500 more\ntickets.csv, row 9, column type: is empty.\n2,001 problems.',
+  );
 });
 
 test('a folder with no tables is refused', async () => {

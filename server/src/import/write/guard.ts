@@ -59,8 +59,9 @@ export async function guardHoldings(
     }
   }
 
-  for (const {code, status, deskManaged, userId} of changes.tickets.removed) {
-    if (status === 'used' || (deskManaged && userId)) {
+  for (const {code, status, deskManaged, subject, email} of changes.tickets
+    .removed) {
+    if (status === 'used' || (deskManaged && (subject ?? email))) {
       refuse(
         'tickets',
         `--prune cannot remove ${code}, which was ${status === 'used' ? 'used at the gate' : 'linked at the desk'}. Put its row back.`,
