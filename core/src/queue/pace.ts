@@ -2,16 +2,18 @@ import {MINUTE_MS} from '../time';
 
 /** What a booth's recent calls say about its speed. */
 export interface Pace {
-  /** Minutes from one call to the next, oldest first. */
+  /** Minutes spent on each guest, oldest first. */
   turns: number[];
   /** When the current turn began, or null when it should not count. */
   turnStartedAt: number | null;
+  /** Staff may call several guests to the table together. */
+  guestsInTurn: number;
 }
 
-export const NO_PACE: Pace = {turns: [], turnStartedAt: null};
+export const NO_PACE: Pace = {turns: [], turnStartedAt: null, guestsInTurn: 1};
 
 const TURNS_KEPT = 24;
-/** Moving on sooner than this is passing a number over, not serving it. */
+/** A call that comes sooner than this belongs with the one before it. */
 const SHORTEST_TURN_MIN = 0.1;
 /** A turn this many times the usual one held a break. */
 const BREAK_RATIO = 3.5;
@@ -22,21 +24,23 @@ const hundredths = (value: number) => Math.round(value * 100) / 100;
 
 /** A turn counts only if the next holder was already in line when it began; otherwise the booth may have been idle. */
 export function paceAfterCall(
-  {turns, turnStartedAt}: Pace,
+  {turns, turnStartedAt, guestsInTurn}: Pace,
   now: number,
   joinedAt: number,
 ): Pace {
-  const minutes =
-    turnStartedAt !== null && joinedAt <= turnStartedAt
-      ? (now - turnStartedAt) / MINUTE_MS
-      : 0;
-  return {
-    turns:
-      minutes < SHORTEST_TURN_MIN
-        ? turns
-        : [...turns, hundredths(minutes)].slice(-TURNS_KEPT),
-    turnStartedAt: now,
-  };
+  const next = {turns, turnStartedAt: now, guestsInTurn: 1};
+  if (turnStartedAt === null || joinedAt > turnStartedAt) {
+    return next;
+  }
+  const minutes = (now - turnStartedAt) / MINUTE_MS;
+  return minutes < SHORTEST_TURN_MIN
+    ? {...next, guestsInTurn: guestsInTurn + 1}
+    : {
+        ...next,
+        turns: [...turns, hundredths(minutes / guestsInTurn)].slice(
+          -TURNS_KEPT,
+        ),
+      };
 }
 
 export const paceAfterSkip = (pace: Pace): Pace => ({
@@ -45,11 +49,13 @@ export const paceAfterSkip = (pace: Pace): Pace => ({
 });
 
 export function serviceMinutes({turns}: Pace, plannedMinutes: number): number {
-  const samples =
-    turns.length < TURNS_TO_TRUST ? [plannedMinutes, ...turns] : [...turns];
-  const usual =
-    samples.sort((a, b) => a - b)[(samples.length - 1) >> 1] ?? plannedMinutes;
-  const worked = samples.filter(minutes => minutes <= usual * BREAK_RATIO);
+  const planned = turns.length < TURNS_TO_TRUST ? [plannedMinutes] : [];
+  const samples = [...planned, ...turns].sort((a, b) => a - b);
+  const usual = samples[(samples.length - 1) >> 1] ?? plannedMinutes;
+  const worked = [
+    ...planned,
+    ...turns.filter(minutes => minutes <= usual * BREAK_RATIO),
+  ];
   return hundredths(
     worked.reduce((sum, minutes) => sum + minutes) / worked.length,
   );

@@ -38,6 +38,13 @@ const subjectSchema = lineSchema(255);
 const isJwt = (token: string) =>
   token.startsWith('ey') && token.split('.').length === 3;
 
+/** An ID or refresh token can carry our audience too. These are the ways in which providers mark one. */
+const isAccessToken = (claims: Claims) =>
+  !('at_hash' in claims) &&
+  ![claims.typ, claims.token_use, claims.token_type].some(kind =>
+    /^(id|refresh|offline|logout)(_token)?$/i.test(String(kind)),
+  );
+
 /** Known keys stay in use while the provider is away, so that its outage stops no queue. */
 function signingKeys({jwks_uri: url}: Metadata): JWTVerifyGetKey {
   const keys = createRemoteJWKSet(new URL(url), {
@@ -108,8 +115,13 @@ export function createAccountService({
     isJwt(token) ? signedClaims(token) : opaqueClaims(token);
 
   async function check(token: string): Promise<Identity> {
-    const {sub, exp} = await claimsOf(token);
-    if (typeof sub !== 'string' || !subjectSchema.safeParse(sub).success) {
+    const claims = await claimsOf(token);
+    const {sub, exp} = claims;
+    if (
+      !isAccessToken(claims) ||
+      typeof sub !== 'string' ||
+      !subjectSchema.safeParse(sub).success
+    ) {
       throw new Refusal('unauthenticated');
     }
     const identity = {

@@ -3,7 +3,8 @@ import {noop} from 'lodash-es';
 import pg from 'pg';
 import {errorCode, type Engine} from './engine';
 
-const DEADLOCK = '40P01';
+/** A deadlock, or a row that was deleted between reading it and referring to it. */
+const CONFLICT_CODES = ['40P01', '23503'];
 /** Socket errors, and SQLSTATE's connection, resource and shutdown classes. */
 const OUTAGE_CODE = /^(E(?!RR_)[A-Z_]+|08...|53...|57P..)$/;
 /** The driver gives these no code. */
@@ -45,7 +46,7 @@ export function postgresEngine(connectionString: string): Engine {
         );
       }
     },
-    isConflict: error => errorCode(error) === DEADLOCK,
+    isConflict: error => CONFLICT_CODES.includes(errorCode(error)),
     isOutage: error =>
       OUTAGE_CODE.test(errorCode(error)) || OUTAGE_MESSAGE.test(String(error)),
     createPool,

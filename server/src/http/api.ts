@@ -2,7 +2,6 @@ import {hash} from 'node:crypto';
 import {
   IDEMPOTENCY_HEADER,
   Refusal,
-  refusalSchema,
   type BodyOf,
   type ParamsOf,
   type ReplyOf,
@@ -72,14 +71,15 @@ export function callOf({
 export const sendAnswer = (reply: FastifyReply, {status, body}: Answer) =>
   reply.code(status).type('application/json; charset=utf-8').send(body);
 
-/** Undoes what a refused action wrote, while the transaction lives on to store the refusal. */
-async function outcomeOf({db}: Work, action: () => Promise<unknown>) {
+/** Undoes what a refused action wrote or meant to send, while the transaction lives on to store the refusal. */
+async function outcomeOf({db, outbox}: Work, action: () => Promise<unknown>) {
   await sql`savepoint attempt`.execute(db);
   return action().catch(async (error: unknown) => {
     if (!(error instanceof Refusal)) {
       throw error;
     }
     await sql`rollback to savepoint attempt`.execute(db);
+    outbox.messages.length = 0;
     return error;
   });
 }
@@ -104,17 +104,12 @@ export function createApi(
       reply: FastifyReply,
     ) => Promise<ReplyOf<R> | FastifyReply>,
   ) {
-    const isPublic = route.access === 'public';
     app.route({
       method: route.method,
       url: route.path,
       config: {access: route.access},
-      schema: {
-        ...pick(route as Route, 'summary', 'params', 'body'),
-        security: isPublic ? [] : [{accessToken: []}],
-        response: {200: route.reply, default: refusalSchema},
-      },
-      onRequest: isPublic ? [] : [authenticate],
+      schema: pick(route as Route, 'params', 'body'),
+      onRequest: route.access === 'public' ? [] : [authenticate],
       handler: (request, reply) =>
         handler(request as FastifyRequest & Input<R>, reply),
     });

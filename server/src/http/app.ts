@@ -5,7 +5,7 @@ import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import serveFiles from '@fastify/static';
 import fastify, {LogController, type FastifyInstance} from 'fastify';
-import {serializerCompiler, validatorCompiler} from 'fastify-type-provider-zod';
+import {validatorCompiler} from 'fastify-type-provider-zod';
 import {MEDIA_PATH, mediaDir} from '../catalogue/media';
 import type {Engine} from '../db/engine';
 import type {ServerSettings} from '../settings';
@@ -31,7 +31,6 @@ export async function createApp(
     frameworkErrors: refuseWith(engine),
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(refuseWith(engine));
   app.setNotFoundHandler(() => {
     throw new Refusal('not_found');
@@ -52,10 +51,24 @@ export async function createApp(
     if (!reply.hasHeader('cache-control')) {
       reply.header('cache-control', 'no-store');
     }
+    if (!reply.hasHeader('content-security-policy')) {
+      reply.header('content-security-policy', "default-src 'none'");
+    }
+    // Kept alive, a connection would hold up the shutdown that has begun.
+    if (!app.server.listening) {
+      reply.header('connection', 'close');
+    }
     done();
   });
 
-  await app.register(helmet);
+  // Helmet builds its policy anew for every call, and the rest are for browsers that are long gone.
+  await app.register(helmet, {
+    contentSecurityPolicy: false,
+    xDnsPrefetchControl: false,
+    xDownloadOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
+  });
   await app.register(compress, {
     threshold: 4096,
     encodings: ['gzip'],

@@ -4,7 +4,6 @@ import {fromJson, toFlag, toJson} from '../db/columns';
 import type {Db, Row} from '../db/tables';
 import type {Work} from '../db/transact';
 import {leaveSignal} from '../realtime/signals';
-import {addToInboxes} from './inbox';
 
 const NEWS_LIMIT = 50;
 
@@ -60,7 +59,7 @@ export async function announce(
   const copies = audience
     .filter(user => user.listening || category === 'important')
     .map(user => copyFor(user.id, announcement, !user.listening));
-  await addToInboxes(db, copies);
+  await work.insertAll('notifications', copies);
   await leaveSignal(work, 'announcement', announcement.id);
   return copies.length;
 }
@@ -69,12 +68,15 @@ const addressedToAll = (db: Db) =>
   db.selectFrom('announcements').selectAll().where('circleId', 'is', null);
 
 /** Someone who signs up late still finds what was Important in their inbox. */
-export async function copyImportantAnnouncements({db}: Work, userId: string) {
+export async function copyImportantAnnouncements(
+  {db, insertAll}: Work,
+  userId: string,
+) {
   const earlier = await addressedToAll(db)
     .where('category', '=', 'important')
     .execute();
-  await addToInboxes(
-    db,
+  await insertAll(
+    'notifications',
     earlier.map(announcement => copyFor(userId, announcement, true)),
   );
 }

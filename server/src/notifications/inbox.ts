@@ -2,7 +2,7 @@ import {toIso, type Category, type InboxItem} from '@companion/core';
 import {chunk} from 'lodash-es';
 import {v7 as uuid} from 'uuid';
 import {fromJson, toJson} from '../db/columns';
-import type {Db, Row} from '../db/tables';
+import type {Row} from '../db/tables';
 import type {Work} from '../db/transact';
 
 /** Keeps a statement under both engines' limits on parameters. */
@@ -24,15 +24,9 @@ export const presentNotification = (row: Row<'notifications'>): InboxItem => ({
   readAt: row.readAt === null ? null : toIso(row.readAt),
 });
 
-export async function addToInboxes(db: Db, rows: Row<'notifications'>[]) {
-  for (const some of chunk(rows, ROWS_A_STATEMENT)) {
-    await db.insertInto('notifications').values(some).execute();
-  }
-}
-
 /** Stores and sends each alert whose user has the category on. */
 export async function sendAlerts(
-  {db, now, outbox}: Work,
+  {db, insertAll, now, outbox}: Work,
   category: Category,
   alerts: Alert[],
 ) {
@@ -60,7 +54,7 @@ export async function sendAlerts(
         createdAt: now(),
         readAt: null,
       }));
-    await addToInboxes(db, rows);
+    await insertAll('notifications', rows);
     for (const row of rows) {
       outbox.toUser(row.userId, 'notification:new', presentNotification(row));
     }

@@ -7,7 +7,7 @@ import {
   type QueueCard,
 } from '@companion/core';
 import {groupBy, uniq} from 'lodash-es';
-import {risingId} from '../db/columns';
+import {v7 as uuid} from 'uuid';
 import type {Work} from '../db/transact';
 import {newCode} from '../scans/codes';
 import {cardState, IN_LINE, tellHolders, type CardRow} from './cards';
@@ -65,7 +65,8 @@ function issueCard(queue: Queue, userId: string, now: number): CardRow {
   const number = ++queue.lastIssued;
   queue.lastJoinAt = now;
   return {
-    id: risingId(),
+    // Version 7 rises with time, which keeps a rush's ids on one index page.
+    id: uuid(),
     userId,
     boothId: queue.boothId,
     number,

@@ -1,5 +1,4 @@
 import {Refusal} from '@companion/core';
-import {createAdapter} from '@socket.io/postgres-adapter';
 import type {FastifyInstance} from 'fastify';
 import {Server, type Socket} from 'socket.io';
 import {requireUser} from '../account/users';
@@ -8,15 +7,9 @@ import type {Database} from '../db/database';
 import {toRefusal} from '../http/errors';
 import {createDelivery} from './delivery';
 import type {Message} from './outbox';
+import {openRelay} from './relay';
 
-const EXPIRY_CHECK_MS = 15_000;
-const NOTIFY_LIMIT = 8000;
-
-/** What is too long for a NOTIFY goes through a table, and the adapter copies bytes far faster than it encodes objects. */
-function pack(messages: Message[]) {
-  const json = JSON.stringify(messages);
-  return json.length > NOTIFY_LIMIT ? Buffer.from(json) : json;
-}
+const EXPIRY_CHECK_MS = 5000;
 
 export type Sockets = ReturnType<typeof openSockets>;
 
@@ -31,13 +24,8 @@ export function openSockets(
     maxHttpBufferSize: 16_384,
   });
   const pool = engine.createPool?.(3);
-  if (pool) {
-    io.adapter(
-      createAdapter(pool, {
-        errorHandler: error => app.log.warn(`Socket adapter: ${error.message}`),
-      }),
-    );
-  }
+  const deliverHere = createDelivery(io);
+  const relay = pool && openRelay(io, pool, deliverHere, app.log);
 
   async function admit(socket: Socket) {
     const {token} = socket.handshake.auth;
@@ -71,26 +59,20 @@ export function openSockets(
     }
   }, EXPIRY_CHECK_MS);
 
-  const deliverHere = createDelivery(io);
-  io.on('outbox', (packed: string | Uint8Array) =>
-    deliverHere(JSON.parse(Buffer.from(packed).toString())),
-  );
-
   return {
     deliverHere,
-    /** To every process's phones, with one message between processes for the whole transaction. */
+    /** To every process's phones. */
     deliver(messages: Message[]) {
-      if (pool && messages.length > 0) {
-        io.serverSideEmit('outbox', pack(messages));
-      }
       deliverHere(messages);
+      if (messages.length > 0) {
+        relay?.send(messages);
+      }
     },
     /** Closing the transport, not the session, makes phones reconnect by themselves. */
     dropPhones: () => void io.engine.close(),
     async close() {
       clearInterval(expiryCheck);
-      await io.sockets.adapter.close();
-      await pool?.end();
+      await relay?.close();
     },
   };
 }

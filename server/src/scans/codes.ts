@@ -16,3 +16,12 @@ const randomGroup = () => group(randomInt(GROUP_VALUES));
  */
 export const newCode = (prefix: 'Q' | 'P'): string =>
   `${prefix}-${group((Date.now() / TICK_MS) % GROUP_VALUES)}-${randomGroup()}-${randomGroup()}`;
+
+/** What typed text may stand for, likeliest first: it can come in lower case, full width, or without a card's dashes. */
+export function spellings(text: string): Set<string> {
+  const upper = text.normalize('NFKC').toUpperCase();
+  const groups = /^([QP])(\w{4})(\w{4})(\w{4})$/.exec(
+    upper.replace(/[\s\p{Pd}]/gu, ''),
+  );
+  return new Set([text, upper, groups?.slice(1).join('-') ?? text]);
+}

@@ -5,6 +5,7 @@ import type {Work} from '../db/transact';
 import {serve} from '../queue/calling';
 import {cardState} from '../queue/cards';
 import {lockQueues} from '../queue/lock';
+import {spellings} from './codes';
 import {logScan} from './log';
 
 /** Judges and uses a code of one kind. Returns nothing for a code that is not of its kind. */
@@ -106,8 +107,7 @@ async function judge(
   grants: Grants,
   text: string,
 ): Promise<[code: string, ScanOutcome]> {
-  // A typed code may come in lower case.
-  for (const code of new Set([text, text.toUpperCase()])) {
+  for (const code of spellings(text)) {
     for (const scanner of [scanTicket, scanCard, scanClaim]) {
       const outcome = await scanner(work, grants, code);
       if (outcome) {

@@ -1,3 +1,4 @@
+import {deepStrictEqual} from 'node:assert';
 import {eventSchemas, refusalSchema, routes} from '@companion/core';
 import {mapValues} from 'lodash-es';
 import {io} from 'socket.io-client';
@@ -20,7 +21,11 @@ export function createClient(url, token) {
         body: JSON.stringify(body),
       });
       const json = await response.json();
-      (response.ok ? route.reply : refusalSchema).parse(json);
+      // Parsing drops what the contract does not name, so a leaked field fails here.
+      deepStrictEqual(
+        json,
+        (response.ok ? route.reply : refusalSchema).parse(json),
+      );
       return response.ok ? json : {status: response.status, ...json};
     };
 

@@ -17,6 +17,13 @@ export function createFixtures(provider, current) {
       .values(row)
       .onConflict(conflict => conflict.doNothing())
       .execute();
+    // As an import would, so that cached replies are made again.
+    const revision = randomUUID();
+    await current()
+      .backend.db.insertInto('event')
+      .values({id: 1, name: '{}', revision})
+      .onConflict(conflict => conflict.column('id').doUpdateSet({revision}))
+      .execute();
     return row;
   };
   const text = en => JSON.stringify({en});
@@ -73,6 +80,7 @@ export function createFixtures(provider, current) {
     attendees: count =>
       Promise.all(Array.from({length: count}, () => attendee())),
     visitor: () => createClient(current().url),
+    scansBy: staff => current().backend.db.selectFrom('scanLogs').selectAll().where('staffId', '=', staff.id).orderBy('id').execute(),
 
     async staff({boothIds = [], gate = false, prizes = false, ...details}) {
       const client = await attendee(details);

@@ -25,6 +25,10 @@ export async function openLine(venue, count) {
         ),
       ),
     scan: number => staff.scan({body: {code: cards[number].code, boothId: id}}),
+    skip: number => staff.skipNoShow({id, body: {number}}),
+    console: () => staff.boothConsole({id}),
+    configure: body => staff.configureQueue({id, body}),
+    newcomer: async () => (await venue.attendee()).joinQueue({id}),
     async next(times = 1) {
       let state = await staff.boothConsole({id});
       while (times-- > 0) {

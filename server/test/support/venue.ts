@@ -13,6 +13,19 @@ import {createFixtures} from './fixtures';
 export function useVenue(newDatabase = async () => ':memory:') {
   const venue = {time: Date.parse('2027-03-06T03:00:00Z')};
 
+  async function start() {
+    venue.server = await startServer(venue.settings, {now: () => venue.time});
+    venue.db = venue.server.backend.db;
+  }
+
+  /** Stops the server, lets time pass, and starts it again at the same address. */
+  venue.restart = async (downMs = 0) => {
+    venue.settings.port = Number(new URL(venue.server.url).port);
+    await venue.server.close();
+    venue.time += downMs;
+    await start();
+  };
+
   beforeAll(async () => {
     venue.provider = await startDemoProvider();
     venue.settings = {
@@ -23,8 +36,7 @@ export function useVenue(newDatabase = async () => ':memory:') {
       oidc: venue.provider.oidc,
       logLevel: 'error',
     };
-    venue.server = await startServer(venue.settings, {now: () => venue.time});
-    venue.db = venue.server.backend.db;
+    await start();
     Object.assign(
       venue,
       createFixtures(venue.provider, () => venue.server),

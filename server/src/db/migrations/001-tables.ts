@@ -212,7 +212,7 @@ const messageTables = (schema: Schema) => [
     .addColumn('targetId', 'text')
     .addColumn('silent', 'smallint', required)
     .addColumn('readAt', 'bigint')
-    .addPrimaryKeyConstraint('notifications_key', ['userId', 'id']),
+    .addPrimaryKeyConstraint('notifications_key', ['id', 'userId']),
   dated(schema.createTable('replies'))
     // A reference would be checked on every join, though the user's row is locked.
     .addColumn('userId', 'text', required)
@@ -244,6 +244,7 @@ const INDEXED = {
   queueCards: ['userId'],
   scanLogs: ['staffId', 'code'],
   bids: ['userId'],
+  notifications: ['userId'],
 };
 
 export async function createTables({schema}: Kysely<unknown>, engine: Engine) {
