@@ -1,3 +1,4 @@
+import type {Duplex} from 'node:stream';
 import {Refusal} from '@companion/core';
 import type {FastifyInstance} from 'fastify';
 import {Server, type Socket} from 'socket.io';
@@ -23,6 +24,10 @@ export function openSockets(
     serveClient: false,
     maxHttpBufferSize: 16_384,
   });
+  const upgraded = new Set<Duplex>();
+  app.server.on('upgrade', (_request, connection) =>
+    upgraded.add(connection.once('close', () => upgraded.delete(connection))),
+  );
   const pool = engine.createPool?.(3);
   const deliverHere = createDelivery(io);
   const relay = pool && openRelay(io, pool, deliverHere, app.log);
@@ -69,7 +74,11 @@ export function openSockets(
       }
     },
     /** Closing the transport, not the session, makes phones reconnect by themselves. */
-    dropPhones: () => void io.engine.close(),
+    dropPhones() {
+      io.engine.close();
+      // A phone without signal would never answer the closing handshake.
+      upgraded.forEach(connection => connection.destroy());
+    },
     async close() {
       clearInterval(expiryCheck);
       await relay?.close();

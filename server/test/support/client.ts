@@ -1,6 +1,6 @@
 import {deepStrictEqual} from 'node:assert';
 import {eventSchemas, refusalSchema, routes} from '@companion/core';
-import {mapValues} from 'lodash-es';
+import {mapValues, maxBy} from 'lodash-es';
 import {io} from 'socket.io-client';
 
 /**
@@ -44,12 +44,17 @@ export function createClient(url, token) {
     await new Promise((resolve, reject) =>
       socket.on('connect', resolve).on('connect_error', reject),
     );
-    return {
-      socket,
-      events,
-      heard: name =>
-        events.filter(event => event.name === name).map(event => event.payload),
-    };
+    const heard = name =>
+      events.filter(event => event.name === name).map(event => event.payload);
+    /** The newest state heard of a booth's queue. */
+    const queue = boothId =>
+      maxBy(
+        [...heard('queue:update'), ...heard('queues:update').flat()].filter(
+          state => state.boothId === boothId,
+        ),
+        'version',
+      );
+    return {socket, events, heard, queue};
   }
 
   return {...mapValues(routes, call), listen, token};

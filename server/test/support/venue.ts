@@ -1,7 +1,7 @@
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
-import {afterAll, beforeAll} from 'vitest';
+import {afterAll, beforeAll, vi} from 'vitest';
 import {startDemoProvider} from '../../src/demo/provider';
 import {startServer} from '../../src/server';
 import {createFixtures} from './fixtures';
@@ -24,6 +24,8 @@ export function useVenue(newDatabase = async () => ':memory:') {
     await venue.server.close();
     venue.time += downMs;
     await start();
+    // By then `fetch` has noticed that its kept connections are gone.
+    await vi.waitFor(() => venue.visitor().health(), 20_000);
   };
 
   beforeAll(async () => {
