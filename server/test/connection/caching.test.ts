@@ -28,18 +28,29 @@ describe.each(engines)('on $engine', ({newDatabase}) => {
     expect(await status()).toBe(304);
     await line.next();
     expect(await status()).toBe(200);
-    expect(await venue.visitor().queues()).toContainEqual(expect.objectContaining({boothId: line.id, nowServing: 1}));
+    expect(await venue.visitor().queues()).toContainEqual(
+      expect.objectContaining({boothId: line.id, nowServing: 1}),
+    );
   });
 
-  test.each(['br', 'gzip', 'identity'])('the catalogue reads the same as %s', async encoding => {
-    const response = await get('/api/catalogue', {'accept-encoding': encoding});
-    expect(response.headers.get('content-encoding') ?? 'identity').toBe(encoding);
-    expect(await response.json()).toEqual(await venue.visitor().catalogue());
-  });
+  test.each(['br', 'gzip', 'identity'])(
+    'the catalogue reads the same as %s',
+    async encoding => {
+      const response = await get('/api/catalogue', {
+        'accept-encoding': encoding,
+      });
+      expect(response.headers.get('content-encoding') ?? 'identity').toBe(
+        encoding,
+      );
+      expect(await response.json()).toEqual(await venue.visitor().catalogue());
+    },
+  );
 
   test("a personal reply is never stored, and carries the server's time", async () => {
     const {token} = await venue.attendee();
-    const {headers} = await get('/api/me/tickets', {authorization: `Bearer ${token}`});
+    const {headers} = await get('/api/me/tickets', {
+      authorization: `Bearer ${token}`,
+    });
     expect(headers.get('cache-control')).toBe('no-store');
     expect(headers.get('x-server-time')).toBe(String(venue.time));
   });

@@ -14,8 +14,16 @@ describe.each(engines)('on $engine', ({newDatabase}) => {
     await guest.joinQueue({id: await venue.booth()});
     await guest.joinQueue({id: await venue.booth()});
 
-    expect(await guest.joinQueue({id: line.id})).toEqual({status: 409, reason: 'already_in_queue', params: {cardId: line.cards[1].id}});
-    expect(await guest.joinQueue({id: await venue.booth()})).toEqual({status: 409, reason: 'too_many_cards', params: {max: 3}});
+    expect(await guest.joinQueue({id: line.id})).toEqual({
+      status: 409,
+      reason: 'already_in_queue',
+      params: {cardId: line.cards[1].id},
+    });
+    expect(await guest.joinQueue({id: await venue.booth()})).toEqual({
+      status: 409,
+      reason: 'too_many_cards',
+      params: {max: 3},
+    });
   });
 
   test('a called card still counts, and a cancelled, served or lapsed one does not', async () => {
@@ -34,7 +42,12 @@ describe.each(engines)('on $engine', ({newDatabase}) => {
 
   test('a card within three of the served number starts as near, with its one alert', async () => {
     const line = await openLine(venue, 4);
-    expect(line.cards.slice(1).map(card => card.status)).toEqual(['near', 'near', 'near', 'waiting']);
+    expect(line.cards.slice(1).map(card => card.status)).toEqual([
+      'near',
+      'near',
+      'near',
+      'waiting',
+    ]);
     await line.next(2);
     expect(await line.alerts(3)).toEqual(['near']);
   });
@@ -43,7 +56,10 @@ describe.each(engines)('on $engine', ({newDatabase}) => {
     const line = await openLine(venue, 20);
     await line.next(10);
     await line.cancel(11, 12, 13, 14, 15, 16, 17, 18);
-    expect(await line.card(20)).toMatchObject({status: 'waiting', peopleAhead: 1});
+    expect(await line.card(20)).toMatchObject({
+      status: 'waiting',
+      peopleAhead: 1,
+    });
     expect(await line.card(19)).toMatchObject({peopleAhead: 0});
   });
 
@@ -63,7 +79,10 @@ describe.each(engines)('on $engine', ({newDatabase}) => {
   test('closing stops joins, and the queue drains', async () => {
     const line = await openLine(venue, 1);
     await line.configure({open: false});
-    expect(await line.newcomer()).toMatchObject({status: 409, reason: 'queue_closed'});
+    expect(await line.newcomer()).toMatchObject({
+      status: 409,
+      reason: 'queue_closed',
+    });
     await line.next();
     expect(await line.scan(1)).toMatchObject({result: 'valid'});
 
@@ -76,7 +95,10 @@ describe.each(engines)('on $engine', ({newDatabase}) => {
     await line.configure({lastNumber: 2});
     expect(await line.newcomer()).toMatchObject({number: 2});
     await line.configure({open: true});
-    expect(await line.newcomer()).toMatchObject({status: 409, reason: 'queue_full'});
+    expect(await line.newcomer()).toMatchObject({
+      status: 409,
+      reason: 'queue_full',
+    });
 
     await line.configure({lastNumber: null});
     expect(await line.newcomer()).toMatchObject({number: 3});
@@ -84,9 +106,15 @@ describe.each(engines)('on $engine', ({newDatabase}) => {
 
   test('a booth that runs no queue is closed, and an unknown one is not found', async () => {
     const id = await venue.booth();
-    await venue.db.updateTable('booths').set({queueEnabled: 0}).where('id', '=', id).execute();
+    await venue.db
+      .updateTable('booths')
+      .set({queueEnabled: 0})
+      .where('id', '=', id)
+      .execute();
     const guest = await venue.attendee();
     expect(await guest.joinQueue({id})).toMatchObject({reason: 'queue_closed'});
-    expect(await guest.joinQueue({id: randomUUID()})).toMatchObject({status: 404});
+    expect(await guest.joinQueue({id: randomUUID()})).toMatchObject({
+      status: 404,
+    });
   });
 });

@@ -13,15 +13,24 @@ const dayOf = time => Math.floor((time + 3 * HOUR) / (24 * HOUR));
 export class Model {
   constructor(booths, time) {
     this.time = time;
-    this.booths = Array.from({length: booths}, () => ({open: true, serving: 0, last: null, cards: []}));
+    this.booths = Array.from({length: booths}, () => ({
+      open: true,
+      serving: 0,
+      last: null,
+      cards: [],
+    }));
   }
 
   cardsOf(user) {
-    return this.booths.flatMap(booth => booth.cards).filter(card => card.user === user);
+    return this.booths
+      .flatMap(booth => booth.cards)
+      .filter(card => card.user === user);
   }
 
   peopleAhead(card) {
-    return inLine(card) ? card.booth.cards.slice(0, card.number - 1).filter(inLine).length : 0;
+    return inLine(card)
+      ? card.booth.cards.slice(0, card.number - 1).filter(inLine).length
+      : 0;
   }
 
   moveTo(booth, number) {
@@ -44,7 +53,13 @@ export class Model {
     if (!booth.open) return 'queue_closed';
     if (booth.cards.length >= (booth.last ?? Infinity)) return 'queue_full';
     if (held.length === 3) return 'too_many_cards';
-    booth.cards.push({booth, user, number: booth.cards.length + 1, status: 'waiting', alerts: []});
+    booth.cards.push({
+      booth,
+      user,
+      number: booth.cards.length + 1,
+      status: 'waiting',
+      alerts: [],
+    });
     return this.moveTo(booth, booth.serving);
   }
 
@@ -57,7 +72,9 @@ export class Model {
   call(booth, shown, number) {
     if (shown !== booth.serving) return 'queue_moved';
     if (shown === booth.cards.length) return 'queue_empty';
-    return [shown + 1, booth.cards.find(inLine)?.number].includes(number) ? this.moveTo(booth, number) : 'queue_moved';
+    return [shown + 1, booth.cards.find(inLine)?.number].includes(number)
+      ? this.moveTo(booth, number)
+      : 'queue_moved';
   }
 
   skip(card) {
@@ -100,7 +117,10 @@ export class Model {
     this.time += minutes * MINUTE;
     for (const booth of this.booths) {
       for (const card of booth.cards) {
-        if (card.status === 'called' && this.time >= card.calledAt + 10 * MINUTE) {
+        if (
+          card.status === 'called' &&
+          this.time >= card.calledAt + 10 * MINUTE
+        ) {
           card.status = 'noshow';
         }
       }

@@ -80,7 +80,13 @@ export function createFixtures(provider, current) {
     attendees: count =>
       Promise.all(Array.from({length: count}, () => attendee())),
     visitor: () => createClient(current().url),
-    scansBy: staff => current().backend.db.selectFrom('scanLogs').selectAll().where('staffId', '=', staff.id).orderBy('id').execute(),
+    scansBy: staff =>
+      current()
+        .backend.db.selectFrom('scanLogs')
+        .selectAll()
+        .where('staffId', '=', staff.id)
+        .orderBy('id')
+        .execute(),
 
     async staff({boothIds = [], gate = false, prizes = false, ...details}) {
       const client = await attendee(details);
