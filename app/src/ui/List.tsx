@@ -1,6 +1,7 @@
 import type {Ref} from 'react';
 import {
   FlatList,
+  Platform,
   RefreshControl,
   ScrollView,
   StyleSheet,
@@ -24,6 +25,8 @@ function useScrolling(
   const {quiet} = useColors();
   return {
     keyboardShouldPersistTaps: 'handled',
+    // So that a keyboard can scroll the preview.
+    tabIndex: Platform.OS === 'web' ? 0 : undefined,
     contentContainerStyle: [styles.content, contentStyle],
     refreshControl: source && (
       <RefreshControl

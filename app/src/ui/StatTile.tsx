@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
   tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
   tile: {
     flexGrow: 1,
-    flexBasis: 80,
+    flexBasis: 72,
     justifyContent: 'space-between',
     gap: 2,
     paddingVertical: space.md,
