@@ -37,12 +37,15 @@ listen({
   },
 });
 
-// A refusal may be the first news that a grant was withdrawn.
+// A refusal may be the first news that a grant was withdrawn, or that the queue has moved.
 listen({
-  predicate: action =>
-    isRejectedWithValue(action) &&
-    toFailure(action.payload).reason === 'forbidden',
-  async effect(_action, {dispatch}) {
-    await dispatch(reloadTopic('profile')).catch(() => {});
+  predicate: action => isRejectedWithValue(action),
+  async effect({payload}, {dispatch}) {
+    const {reason} = toFailure(payload);
+    if (reason === 'forbidden') {
+      await dispatch(reloadTopic('profile')).catch(() => {});
+    } else if (reason === 'queue_moved' || reason === 'card_not_called') {
+      dispatch(api.util.invalidateTags(['Console']));
+    }
   },
 });

@@ -1,8 +1,10 @@
 import {shallowEqual} from 'react-redux';
 import type {RootState} from '../../store';
+import {toFailure} from '../../store/failure';
 import {useAppSelector} from '../../store/hooks';
 import {selectUser} from '../account/slice';
 import {selectBooth} from '../catalogue/slice';
+import {selectIsLive} from '../connection/slice';
 import {useBoothConsoleQuery} from './api';
 import './follow';
 import {selectConsole, selectIsBehind} from './slice';
@@ -22,6 +24,7 @@ export const useStaffedBooths = () =>
 /** A booth's queue as its staff see it, kept current for as long as it is shown. */
 export function useConsole(boothId: string) {
   const isBehind = useAppSelector(state => selectIsBehind(state, boothId));
+  const isLive = useAppSelector(selectIsLive);
   const source = useBoothConsoleQuery(
     {id: boothId},
     {
@@ -32,5 +35,8 @@ export function useConsole(boothId: string) {
   return {
     queue: useAppSelector(state => selectConsole(state, boothId)),
     source,
+    /** Why the called cards are out of date, although broadcasts get through. */
+    stalled:
+      isLive && isBehind && source.error ? toFailure(source.error) : null,
   };
 }

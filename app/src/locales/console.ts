@@ -17,7 +17,7 @@ export const console = defineTexts({
   },
   nextCancelled: {
     en: '#{{number}} was cancelled',
-    th: 'หมายเลข {{number}} ยกเลิกแล้ว',
+    th: 'คิว {{number}} ยกเลิกแล้ว',
     ja: '{{number}}番は取り消し済み',
     'zh-Hans': '{{number}}号已取消',
     'zh-Hant': '{{number}}號已取消',
@@ -26,8 +26,8 @@ export const console = defineTexts({
     en: 'Call #{{number}}',
     th: 'เรียกหมายเลข {{number}}',
     ja: '{{number}}番を呼ぶ',
-    'zh-Hans': '直接叫{{number}}号',
-    'zh-Hant': '直接叫{{number}}號',
+    'zh-Hans': '呼叫{{number}}号',
+    'zh-Hant': '呼叫{{number}}號',
   },
   scan: {
     en: 'Scan',
@@ -43,12 +43,19 @@ export const console = defineTexts({
     'zh-Hans': '排队卡 {{number}}号',
     'zh-Hant': '排隊卡 {{number}}號',
   },
-  called: {
-    en: 'Called',
-    th: 'เรียกแล้ว',
-    ja: '呼び出し済み',
-    'zh-Hans': '已叫号',
-    'zh-Hant': '已叫號',
+  showAll: {
+    en: 'Show all {{cards}} called cards',
+    th: 'แสดงคิวที่เรียกแล้วทั้ง {{cards}} คิว',
+    ja: '呼び出し済み{{cards}}件をすべて表示',
+    'zh-Hans': '显示全部{{cards}}个已叫号码',
+    'zh-Hant': '顯示全部{{cards}}個已叫號碼',
+  },
+  showFewer: {
+    en: 'Show fewer',
+    th: 'แสดงน้อยลง',
+    ja: '表示を減らす',
+    'zh-Hans': '收起',
+    'zh-Hant': '收合',
   },
   skip: {
     en: 'Skip No-Show',

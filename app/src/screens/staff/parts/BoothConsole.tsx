@@ -4,14 +4,20 @@ import {StyleSheet, View} from 'react-native';
 import {useConsole} from '../../../../data/staff/hooks';
 import {useText} from '../../../hooks/useText';
 import {space} from '../../../theme';
-import {Pending, RoundButton, Screen, Scroll, StaleNotice} from '../../../ui';
+import {
+  Pending,
+  RoundButton,
+  Screen,
+  Scroll,
+  StaleNotice,
+  Strip,
+} from '../../../ui';
 import {CallButtons} from './CallButtons';
-import {CalledCard} from './CalledCard';
+import {CalledCards} from './CalledCards';
 import {EndQueueSheet} from './EndQueueSheet';
 import {LastNumberSheet} from './LastNumberSheet';
 import {LineCard} from './LineCard';
 import {QueueControls, type SheetName} from './QueueControls';
-import {ScanButton} from './ScanButton';
 import {ServeSheet} from './ServeSheet';
 import {useSteady} from './useSteady';
 import {useUnserved} from './useUnserved';
@@ -28,15 +34,20 @@ interface Props {
 }
 
 export function BoothConsole({boothId, switcher}: Props) {
-  const {t} = useText();
+  const {t, explain} = useText();
   const navigation = useNavigation();
-  const {queue, source} = useConsole(boothId);
+  const {queue, source, stalled} = useConsole(boothId);
   const {called} = useUnserved(queue);
   const [sheet, setSheet] = useState<SheetName | null>(null);
   const OpenSheet = sheet && SHEETS[sheet];
   // When a card or a sheet goes, another control takes its place under the thumb.
   const steady = useSteady(
-    `${sheet} ${queue?.queueOpen} ${called.map(card => card.number)}`,
+    [
+      sheet,
+      queue?.queueOpen,
+      queue?.nowServing,
+      called.map(card => card.number),
+    ].join(),
   );
 
   return (
@@ -49,22 +60,19 @@ export function BoothConsole({boothId, switcher}: Props) {
           onPress={() => navigation.navigate('NowServing', {boothId})}
         />
       }
-      footer={
-        queue && (
-          <CallButtons queue={queue} covered={sheet !== null}>
-            <ScanButton boothId={boothId} />
-          </CallButtons>
-        )
-      }>
+      footer={queue && <CallButtons queue={queue} covered={sheet !== null} />}>
       {switcher}
       <StaleNotice style={styles.notice} />
+      {queue && stalled && (
+        <Strip tone="gold" text={explain(stalled)} style={styles.notice} />
+      )}
       {queue ? (
         <Scroll source={source}>
-          <View style={[styles.content, !steady && styles.shifting]}>
+          <View
+            collapsable={false}
+            style={[styles.content, !steady && styles.shifting]}>
             <LineCard queue={queue} />
-            {called.map(card => (
-              <CalledCard key={card.number} boothId={boothId} card={card} />
-            ))}
+            <CalledCards boothId={boothId} cards={called} />
             <QueueControls queue={queue} onOpen={setSheet} />
           </View>
         </Scroll>

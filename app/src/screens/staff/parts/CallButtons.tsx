@@ -1,67 +1,26 @@
-import {comingNumbers, type QueueState} from '@companion/core';
+import type {QueueState} from '@companion/core';
 import clamp from 'lodash/clamp';
-import {useState, type ReactNode} from 'react';
 import {ActivityIndicator, StyleSheet, useWindowDimensions} from 'react-native';
-import {
-  useCallNextMutation,
-  useCallNumberMutation,
-} from '../../../../data/staff/api';
-import {buzz} from '../../../device/buzz';
-import {useAction} from '../../../hooks/useAction';
 import {useText} from '../../../hooks/useText';
 import {radius, space, useColors} from '../../../theme';
 import {Button, Row, Text, Touchable} from '../../../ui';
-import {useSteady} from './useSteady';
-
-interface Call {
-  from: number;
-  to: number;
-  key: string;
-}
-
-function useCalling({boothId: id, nowServing}: QueueState) {
-  const [callNext] = useCallNextMutation();
-  const [callNumber] = useCallNumberMutation();
-  const [asked, setAsked] = useState(0);
-  // Once the broadcast has shown the move, a lost reply holds nothing up.
-  const arrived = asked <= nowServing;
-  const {run, busy} = useAction(
-    ({from: expectedNowServing, to: number, key}: Call) =>
-      number === expectedNowServing + 1
-        ? callNext({id, key, body: {expectedNowServing}})
-        : callNumber({id, key, body: {expectedNowServing, number}}),
-    {overlapping: true, onDone: () => buzz('success')},
-  );
-  const calling = busy && !arrived ? asked : null;
-  function call(to: number) {
-    if (calling === null) {
-      setAsked(to);
-      void run({from: nowServing, to});
-    }
-  }
-  return {call, calling};
-}
+import {ScanButton} from './ScanButton';
+import {useCalling} from './useCalling';
 
 interface Props {
   queue: QueueState;
   /** A sheet's own buttons lie over these. */
-  covered?: boolean;
-  /** Leaves the room to what is above. */
-  low?: boolean;
-  /** Goes beside Next. */
-  children?: ReactNode;
+  covered: boolean;
 }
 
-/** For a screen's footer. Next comes last and has one size, so that nothing moves it. */
-export function CallButtons({queue, covered, low, children}: Props) {
+/** The console's footer. Next comes last and has one size, so that nothing moves it. */
+export function CallButtons({queue, covered}: Props) {
   const {t} = useText();
   const colors = useColors();
   const screen = useWindowDimensions();
-  const height = low ? 84 : clamp(screen.height / 6, 104, 150);
-  const {call, calling} = useCalling(queue);
-  const steady = useSteady(`${queue.nowServing} ${covered}`);
+  const height = clamp(screen.height / 6, 104, 150);
+  const {call, calling, coming, steady} = useCalling(queue, covered);
   const next = queue.nowServing + 1;
-  const [coming] = comingNumbers(queue, 1);
   const outcome =
     coming === undefined
       ? t('failures.queue_empty')
@@ -83,7 +42,7 @@ export function CallButtons({queue, covered, low, children}: Props) {
         />
       )}
       <Row gap="sm" style={[styles.row, {height}]}>
-        {children}
+        <ScanButton boothId={queue.boothId} />
         <Touchable
           aria-label={t('console.next')}
           aria-busy={calling === next}

@@ -2,8 +2,8 @@ import {comingNumbers, queueLength, type BoothConsole} from '@companion/core';
 import {StyleSheet, View} from 'react-native';
 import {useText} from '../../../hooks/useText';
 import {space} from '../../../theme';
-import {Card, Fill, Row, Text} from '../../../ui';
-import {QueuePill} from '../../queue/parts/QueuePill';
+import {Card, Row, Text} from '../../../ui';
+import {OpenPill} from '../../queue/parts/QueuePill';
 import {useBoothTitle} from './useBoothTitle';
 
 const COMING_SHOWN = 4;
@@ -31,16 +31,14 @@ export function LineCard({queue}: {queue: BoothConsole}) {
   const more = people - coming.length;
   return (
     <Card>
-      <Row gap="sm">
-        <Fill>
-          <Text variant="strong" numberOfLines={2}>
-            {useBoothTitle(queue.boothId)}
-          </Text>
-        </Fill>
-        <QueuePill boothId={queue.boothId} />
+      <Row wrap gap="sm">
+        <Text variant="strong" numberOfLines={2} style={styles.title}>
+          {useBoothTitle(queue.boothId)}
+        </Text>
+        <OpenPill queue={queue} />
       </Row>
       <Row wrap style={styles.spread}>
-        <View accessible role="status" aria-live="polite">
+        <View accessible role="status">
           <Text variant="label" ink="quiet">
             {t('queue.nowServing')}
           </Text>
@@ -66,6 +64,7 @@ export function LineCard({queue}: {queue: BoothConsole}) {
 }
 
 const styles = StyleSheet.create({
+  title: {flexGrow: 1, flexBasis: 120},
   spread: {justifyContent: 'space-between'},
   figures: {gap: space.sm},
   figure: {alignItems: 'flex-end'},

@@ -24,24 +24,33 @@ const LOOKS = {
 function VerdictCard({verdict}: {verdict: Verdict}) {
   const {name, cause, subject} = useVerdictWords(verdict);
   const {tone, icon} = LOOKS[verdict.result];
+  const {fill} = useColors()[tone];
+  // Only Valid is solid, so that it stands apart without its colour too.
+  const passed = verdict.result === 'valid';
+  const ink = passed ? 'onFill' : tone;
   const spoken = compact([name, cause, subject]).join('. ');
   useEffect(() => AccessibilityInfo.announceForAccessibility(spoken), [spoken]);
   return (
     <Card
       accessible
       role="alert"
-      // Of a tone's colours, only this one keeps its contrast under any text.
-      style={[styles.panel, {backgroundColor: useColors()[tone].text}]}>
+      tone={tone}
+      style={[
+        styles.panel,
+        styles.verdict,
+        {borderColor: fill},
+        passed && {backgroundColor: fill},
+      ]}>
       <Row>
-        <Icon name={icon} size={48} ink="onFill" />
+        <Icon name={icon} size={48} ink={ink} />
         <Fill>
-          <Text variant="screenTitle" ink="onFill">
+          <Text variant="screenTitle" ink={ink}>
             {name}
           </Text>
         </Fill>
       </Row>
       {compact([cause, subject]).map((line, index) => (
-        <Text key={line} variant={index ? 'body' : 'heading'} ink="onFill">
+        <Text key={line} variant={index ? 'body' : 'heading'} ink={ink}>
           {line}
         </Text>
       ))}
@@ -119,4 +128,5 @@ export function PreviousScan({verdict}: {verdict: Verdict}) {
 
 const styles = StyleSheet.create({
   panel: {minHeight: 156, justifyContent: 'center', gap: space.sm},
+  verdict: {borderWidth: 3, paddingVertical: space.sm},
 });

@@ -56,7 +56,7 @@ export function ServeSheet({queue, onClose}: Props) {
               <Chip
                 key={number}
                 role="radio"
-                label={`#${number}`}
+                label={t('queue.number', {number})}
                 active={field.value === String(number)}
                 onPress={() => field.onChangeText(String(number))}
               />

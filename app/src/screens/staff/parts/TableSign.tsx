@@ -1,18 +1,22 @@
-import {LOCALES, queueLength, type Locale} from '@companion/core';
+import {
+  LOCALES,
+  queueLength,
+  type Locale,
+  type QueueState,
+} from '@companion/core';
 import {useEffect} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useConsole} from '../../../../data/staff/hooks';
 import {loadFonts} from '../../../device/fonts';
 import {useSize} from '../../../hooks/useSize';
-import {
-  console as consoleTexts,
-  queue as queueTexts,
-} from '../../../locales/groups';
+import {useText} from '../../../hooks/useText';
+import {queue as queueTexts} from '../../../locales/groups';
 import {space} from '../../../theme';
 import {
   BackButton,
-  Card,
+  Button,
   Fill,
+  Icon,
   Pending,
   Row,
   Screen,
@@ -20,22 +24,21 @@ import {
   Text,
   TypefaceContext,
 } from '../../../ui';
-import {CallButtons} from './CallButtons';
 import {useBoothTitle} from './useBoothTitle';
+import {useCalling} from './useCalling';
 import {useUnserved} from './useUnserved';
 
 /** Of the font's size: a bold digit's width with a little air, and a line's height. */
 const DIGIT_WIDTH = 0.6;
 const LEADING = 1.1;
-const ALSO_CALLED_SHOWN = 4;
-
-interface CaptionProps {
-  text: Record<Locale, string>;
-  variant: 'sheetTitle' | 'caption';
-}
+const ALSO_CALLED_SHOWN = 3;
+/** Below this width, five large captions take a third line from the number. */
+const NARROW = 380;
 
 /** Passers-by have not chosen this phone's language. */
-function InEveryLanguage({text, variant}: CaptionProps) {
+function InEveryLanguage({text}: {text: Record<Locale, string>}) {
+  const variant =
+    useWindowDimensions().width < NARROW ? 'heading' : 'sheetTitle';
   useEffect(() => LOCALES.forEach(locale => loadFonts(locale)), []);
   return (
     <Row wrap style={styles.languages}>
@@ -81,6 +84,23 @@ function HugeNumber({digits}: {digits: string}) {
   );
 }
 
+/** For a booth with one phone. It is quiet, so as not to invite guests to press it. */
+function CallComing({queue}: {queue: QueueState}) {
+  const {t} = useText();
+  const {call, calling, coming, steady} = useCalling(queue);
+  return (
+    <Button
+      kind="outlined"
+      label={
+        coming ? t('console.call', {number: coming}) : t('failures.queue_empty')
+      }
+      busy={calling !== null}
+      disabled={!steady || !coming}
+      onPress={() => coming && call(coming)}
+    />
+  );
+}
+
 export function TableSign({boothId}: {boothId: string}) {
   const {queue, source} = useConsole(boothId);
   const called = useUnserved(queue).called.map(card => card.number);
@@ -92,7 +112,7 @@ export function TableSign({boothId}: {boothId: string}) {
     queueLength(queue) === 0 &&
     !called.includes(queue.nowServing);
   return (
-    <Screen footer={queue && <CallButtons queue={queue} low />}>
+    <Screen>
       <Fill style={styles.sign}>
         <Row>
           <BackButton />
@@ -110,7 +130,6 @@ export function TableSign({boothId}: {boothId: string}) {
         {queue ? (
           <>
             <InEveryLanguage
-              variant="sheetTitle"
               text={over ? queueTexts.closed : queueTexts.nowServing}
             />
             <HugeNumber digits={String((!over && queue.nowServing) || '–')} />
@@ -119,13 +138,18 @@ export function TableSign({boothId}: {boothId: string}) {
           <Pending source={source} />
         )}
         {earlier.length > 0 && (
-          <Card tone="go" style={styles.earlier}>
-            <InEveryLanguage variant="caption" text={consoleTexts.called} />
-            <Text variant="screenTitle" ink="go" centred>
+          <Row style={styles.middle}>
+            <Icon name="bullhorn-outline" size={32} ink="go" />
+            <Text
+              variant="screenTitle"
+              ink="go"
+              allowFontScaling={false}
+              style={styles.earlier}>
               {earlier.slice(0, ALSO_CALLED_SHOWN).reverse().join(' · ')}
             </Text>
-          </Card>
+          </Row>
         )}
+        {queue && <CallComing queue={queue} />}
       </Fill>
     </Screen>
   );
@@ -135,5 +159,5 @@ const styles = StyleSheet.create({
   sign: {gap: space.md, padding: space.lg},
   languages: {justifyContent: 'center', rowGap: 0, columnGap: space.lg},
   middle: {justifyContent: 'center'},
-  earlier: {gap: 0, paddingVertical: space.sm},
+  earlier: {flexShrink: 1},
 });

@@ -1,4 +1,5 @@
 import {callDeadline, type ConsoleCard} from '@companion/core';
+import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {
   useServeNumberMutation,
@@ -9,16 +10,13 @@ import {useAction} from '../../../hooks/useAction';
 import {useText} from '../../../hooks/useText';
 import {space} from '../../../theme';
 import {Button, Card, Countdown, Fill, Pill, Row, Text} from '../../../ui';
+import {STATUS_LOOKS} from '../../queue/parts/statusLooks';
 
+/** A booth that never scans piles up called cards, which would bury the controls below. */
+const SHOWN_AT_FIRST = 4;
 const WITH_BUZZ = {onDone: () => buzz('success')};
 
-export function CalledCard({
-  boothId,
-  card,
-}: {
-  boothId: string;
-  card: ConsoleCard;
-}) {
+function CalledCard({boothId, card}: {boothId: string; card: ConsoleCard}) {
   const {t} = useText();
   const [skipNoShow] = useSkipNoShowMutation();
   const [serveNumber] = useServeNumberMutation();
@@ -30,8 +28,8 @@ export function CalledCard({
   return (
     <Card tone="go" role="group" aria-label={name} style={styles.card}>
       <Row wrap>
-        <Text variant="title">{`#${number}`}</Text>
-        <Pill tone="go" icon="bullhorn-outline" label={t('console.called')} />
+        <Text variant="title">{t('queue.number', {number})}</Text>
+        <Pill {...STATUS_LOOKS.called} label={t('queue.called')} />
         <Fill />
         {calledAt && (
           <Countdown until={callDeadline(calledAt)} variant="heading" />
@@ -58,6 +56,37 @@ export function CalledCard({
         />
       </Row>
     </Card>
+  );
+}
+
+export function CalledCards({
+  boothId,
+  cards,
+}: {
+  boothId: string;
+  cards: ConsoleCard[];
+}) {
+  const {t} = useText();
+  const [all, setAll] = useState(false);
+  const rows = cards.map(card => (
+    <CalledCard key={card.number} boothId={boothId} card={card} />
+  ));
+  return (
+    <>
+      {rows.slice(0, SHOWN_AT_FIRST)}
+      {cards.length > SHOWN_AT_FIRST && (
+        <Button
+          kind="plain"
+          label={
+            all
+              ? t('console.showFewer')
+              : t('console.showAll', {cards: cards.length})
+          }
+          onPress={() => setAll(!all)}
+        />
+      )}
+      {all && rows.slice(SHOWN_AT_FIRST)}
+    </>
   );
 }
 
