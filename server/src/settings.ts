@@ -1,5 +1,6 @@
 import {readFileSync} from 'node:fs';
 import {resolve} from 'node:path';
+import {createSecureContext} from 'node:tls';
 import {pickBy} from 'lodash-es';
 import {z} from 'zod';
 import type {Storage} from './db/database';
@@ -96,6 +97,18 @@ export function readStorage(env = process.env): Storage {
 
 export const readPort = (env = process.env) => parse(addressSchema, env).PORT;
 
+function readTls(certFile: string, keyFile: string) {
+  try {
+    const tls = {cert: readFileSync(certFile), key: readFileSync(keyFile)};
+    createSecureContext(tls);
+    return tls;
+  } catch (error) {
+    throw new UsageError(
+      `TLS_CERT and TLS_KEY must be the PEM files of a certificate and its key: ${(error as Error).message}`,
+    );
+  }
+}
+
 export function readServerSettings(env = process.env): ServerSettings {
   const {
     OIDC_CLIENT_ID: id,
@@ -113,10 +126,7 @@ export function readServerSettings(env = process.env): ServerSettings {
       audience: given.OIDC_AUDIENCE,
       client: id && secret ? {id, secret} : undefined,
     },
-    tls:
-      cert && key
-        ? {cert: readFileSync(cert), key: readFileSync(key)}
-        : undefined,
+    tls: cert && key ? readTls(cert, key) : undefined,
     logLevel: given.LOG_LEVEL,
   };
 }

@@ -3,8 +3,7 @@ import {once} from 'node:events';
 import {mkdir, mkdtemp, rm} from 'node:fs/promises';
 import {join} from 'node:path';
 import {fileURLToPath} from 'node:url';
-import {build} from 'esbuild';
-import manifest from '../../../package.json';
+import {bundleServer} from '../../../scripts/bundleServer.js';
 import type {Storage} from '../../src/db/database';
 import type {OidcSettings} from '../../src/settings';
 
@@ -16,15 +15,9 @@ export async function bundle(entry = 'server/src/cli/main.ts') {
   const scratch = join(ROOT, 'node_modules/.cache');
   await mkdir(scratch, {recursive: true});
   const outdir = await mkdtemp(join(scratch, 'companion-'));
-  await build({
-    entryPoints: {main: join(ROOT, entry)},
+  await bundleServer(join(ROOT, entry), {
     outdir,
     outExtension: {'.js': '.mjs'},
-    bundle: true,
-    splitting: true,
-    platform: 'node',
-    format: 'esm',
-    external: Object.keys(manifest.dependencies),
   });
   return {
     file: join(outdir, 'main.mjs'),

@@ -226,10 +226,11 @@ const messageTables = (schema: Schema) => [
     .addColumn('targetId', 'text'),
 ];
 
-/** Where Socket.IO's adapter puts what is too long for a NOTIFY. */
+/** Where Socket.IO's adapter puts what is too long for a NOTIFY. Nothing in it need outlive a crash. */
 const adapterTable = (schema: Schema) =>
   schema
     .createTable('socket_io_attachments')
+    .modifyFront(sql`unlogged`)
     .addColumn('id', 'bigserial', unique)
     .addColumn('created_at', 'timestamptz', column =>
       column.defaultTo(sql`now()`),
