@@ -45,6 +45,9 @@ test('serving 4 with 5 to 7 cancelled, one tap calls 8', async () => {
   await tap(page, 'Call #8');
   await serving(page, 8);
   expect((await line.card(8)).status).toBe('called');
+
+  await tap(page, 'Show all 5 called cards');
+  await calledCard(page, 1).waitFor();
 });
 
 test('a double tap calls, skips or serves one person', async () => {

@@ -91,6 +91,7 @@ test('a scan whose reply was lost is still Valid, with one log row', async () =>
   await loseReply(page, '**/api/scans');
   await typeCode(page, second.code);
   await sees(page, 'No result yet');
+  await sees(page, second.code);
   await typeCode(page, ticket.code);
   await sees(page, 'Already used');
   await typeCode(page, second.code);

@@ -9,11 +9,11 @@ export const console = defineTexts({
     'zh-Hant': '下一位',
   },
   nextCalls: {
-    en: 'Calls #{{number}}',
-    th: 'เรียกหมายเลข {{number}}',
-    ja: '{{number}}番を呼びます',
-    'zh-Hans': '叫{{number}}号',
-    'zh-Hant': '叫{{number}}號',
+    en: 'Next calls #{{number}}',
+    th: 'คิวถัดไปคือหมายเลข {{number}}',
+    ja: '次は{{number}}番です',
+    'zh-Hans': '下一位是{{number}}号',
+    'zh-Hant': '下一位是{{number}}號',
   },
   nextCancelled: {
     en: '#{{number}} was cancelled',

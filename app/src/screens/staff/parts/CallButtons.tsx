@@ -30,6 +30,9 @@ export function CallButtons({queue, covered}: Props) {
 
   return (
     <>
+      <Text variant="label" ink="quiet" centred maxFontSizeMultiplier={1.3}>
+        {outcome}
+      </Text>
       {coming !== undefined && coming > next && (
         <Button
           tone="go"
@@ -50,22 +53,11 @@ export function CallButtons({queue, covered}: Props) {
           disabled={!steady || coming === undefined || calling !== null}
           onPress={() => call(next)}
           style={[styles.next, {backgroundColor: colors.accent.fill}]}>
-          <Row>
-            {calling === next && (
-              <ActivityIndicator color={colors.onFill} aria-hidden />
-            )}
-            <Text variant="screenTitle" ink="onFill">
-              {t('console.next')}
-            </Text>
-          </Row>
-          <Text
-            variant="strong"
-            ink="onFill"
-            centred
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            maxFontSizeMultiplier={1.3}>
-            {outcome}
+          {calling === next && (
+            <ActivityIndicator color={colors.onFill} aria-hidden />
+          )}
+          <Text variant="screenTitle" ink="onFill">
+            {t('console.next')}
           </Text>
         </Touchable>
       </Row>
@@ -78,6 +70,8 @@ const styles = StyleSheet.create({
   row: {alignItems: 'stretch'},
   next: {
     flex: 1,
+    flexDirection: 'row',
+    gap: space.sm,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: space.sm,

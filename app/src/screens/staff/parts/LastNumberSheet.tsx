@@ -5,6 +5,7 @@ import {useText} from '../../../hooks/useText';
 import {Button, Sheet, Text, TextField} from '../../../ui';
 import {SheetFailure} from './SheetFailure';
 import {useNumberField} from './useNumberField';
+import {useSteady} from './useSteady';
 
 interface Props {
   queue: QueueState;
@@ -17,6 +18,8 @@ export function LastNumberSheet({queue, onClose}: Props) {
   const configure = useAction(configureQueue, {inline: true, onDone: onClose});
   const save = (lastNumber: number | null) =>
     configure.run({id: queue.boothId, body: {lastNumber}});
+  // A double tap that opens this sheet must not also remove the limit.
+  const steady = useSteady(String(queue.lastNumber));
   const issued = {number: queue.lastIssued};
   const field = useNumberField({
     initial: queue.lastNumber,
@@ -44,6 +47,7 @@ export function LastNumberSheet({queue, onClose}: Props) {
         <Button
           kind="plain"
           label={t('consoleControls.removeLimit')}
+          disabled={!steady}
           onPress={() => save(null)}
         />
       )}

@@ -32,7 +32,7 @@ export function LineCard({queue}: {queue: BoothConsole}) {
   return (
     <Card>
       <Row wrap gap="sm">
-        <Text variant="strong" numberOfLines={2} style={styles.title}>
+        <Text variant="strong" style={styles.title}>
           {useBoothTitle(queue.boothId)}
         </Text>
         <OpenPill queue={queue} />
@@ -64,7 +64,7 @@ export function LineCard({queue}: {queue: BoothConsole}) {
 }
 
 const styles = StyleSheet.create({
-  title: {flexGrow: 1, flexBasis: 120},
+  title: {flexGrow: 1, flexShrink: 1},
   spread: {justifyContent: 'space-between'},
   figures: {gap: space.sm},
   figure: {alignItems: 'flex-end'},

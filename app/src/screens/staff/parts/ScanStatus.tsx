@@ -68,7 +68,7 @@ export function ScanStatus({boothId, scanning}: Props) {
   const {t, explain} = useText();
   const colors = useColors();
   const booth = useBoothTitle(boothId);
-  const {current, busy, failure, retry} = scanning;
+  const {inHand, current, busy, failure, retry} = scanning;
   if (current) {
     return <VerdictCard verdict={current} />;
   }
@@ -80,6 +80,9 @@ export function ScanStatus({boothId, scanning}: Props) {
           <Fill>
             <Text variant="heading">{explain(failure)}</Text>
             <Text ink="quiet">{t('scan.noResult')}</Text>
+            <Text variant="label" numberOfLines={2}>
+              {inHand}
+            </Text>
           </Fill>
         </Row>
         {retry && <Button label={t('common.retry')} onPress={retry} />}

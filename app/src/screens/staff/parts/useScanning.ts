@@ -30,6 +30,7 @@ export function useScanning(
     current?: Verdict;
     previous?: Verdict;
   }>({});
+  const [inHand, setInHand] = useState('');
   /** Showing a code again that got no answer is a retry: its first scan may have used it. */
   const [unansweredKeys] = useState(() => new Map<string, string>());
 
@@ -74,8 +75,11 @@ export function useScanning(
 
   function check(code: string) {
     putAside();
-    void run({code});
+    if (!action.busy) {
+      setInHand(code);
+      void run({code});
+    }
   }
 
-  return {...action, current, previous, check, putAside};
+  return {...action, inHand, current, previous, check, putAside};
 }
