@@ -1,6 +1,7 @@
 import {
   IDEMPOTENCY_HEADER,
   refusalSchema,
+  routes,
   SERVER_TIME_HEADER,
   type Route,
 } from '@companion/core';
@@ -9,12 +10,15 @@ import {
   type BaseQueryApi,
   type BaseQueryFn,
 } from '@reduxjs/toolkit/query';
+import type {RootState} from '.';
 import {settings} from '../src/device/settings';
 import {clockCompared, sessionRefused} from './actions';
 import {failure, type Failure} from './failure';
 import {accessToken} from './tokens';
 
 const TIMEOUT_MS = 15_000;
+/** Network Authentication Required. */
+const PORTAL_STATUS = 511;
 
 export interface Call {
   route: Route;
@@ -65,7 +69,8 @@ async function exchange(
     // Whatever answered, if anything did, was a proxy or a captive portal.
     const timedOut =
       error?.status === 'TIMEOUT_ERROR' || Date.now() >= deadline;
-    const proxyFailed = (meta?.response?.status ?? 0) >= 500;
+    const status = meta?.response?.status ?? 0;
+    const proxyFailed = status >= 500 && status !== PORTAL_STATUS;
     return {
       error: failure(
         timedOut ? 'timeout' : proxyFailed ? 'unavailable' : 'offline',
@@ -92,20 +97,43 @@ async function exchange(
   return reply.success ? {data: reply.data} : {error: failure('server_error')};
 }
 
+/** Undefined if the provider has given no verdict by the deadline. */
+const tokenBy = (deadline: number, rejected?: string) =>
+  new Promise<string | null | undefined>(resolve => {
+    const giveUp = () => resolve(undefined);
+    const timer = setTimeout(giveUp, deadline - Date.now());
+    void accessToken(rejected)
+      .then(resolve, giveUp)
+      .finally(() => clearTimeout(timer));
+  });
+
+const userIdOf = ({getState}: BaseQueryApi): string | undefined =>
+  (getState() as RootState).personal.account.user?.id;
+
 async function exchangeSignedIn(
   call: Call,
   deadline: number,
   context: BaseQueryApi,
   rejected?: string,
 ): Promise<Outcome> {
-  const token = await accessToken(rejected).catch(() => undefined);
+  const nobody = {error: failure('unauthenticated')};
+  const askedBy = userIdOf(context);
+  if (!askedBy && call.route !== routes.signIn) {
+    return nobody;
+  }
+  const token = await tokenBy(deadline, rejected);
   if (token === undefined) {
     return {error: failure('offline')};
   }
+  // What one account asked must neither go out with the next one's token nor come back into its cache.
+  const hasLeft = () => userIdOf(context) !== askedBy;
   const outcome =
-    token === null
-      ? {error: failure('unauthenticated')}
+    token === null || hasLeft()
+      ? nobody
       : await exchange(call, token, deadline, context);
+  if (hasLeft()) {
+    return nobody;
+  }
   if (token === null || outcome.error?.reason === 'no_account') {
     context.dispatch(sessionRefused({noAccount: token !== null}));
   } else if (outcome.error?.reason === 'unauthenticated' && !rejected) {

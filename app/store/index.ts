@@ -62,7 +62,6 @@ const createReducer = () =>
     catalogue: kept('catalogue', catalogueSlice.reducer),
     connection: kept('connection', connectionSlice.reducer, {
       whitelist: ['syncedAt', 'clockOffset'],
-      ...SELDOM,
     }),
     favouriteTaps: favouriteTapsSlice.reducer,
     news: kept('news', newsSlice.reducer),

@@ -1,7 +1,9 @@
 import type {User} from '@companion/core';
 import {createSlice, isAnyOf} from '@reduxjs/toolkit';
+import merge from 'lodash/merge';
 import type {RootState} from '../../store';
 import {signedOut} from '../../store/actions';
+import {timingOf} from '../../store/api';
 import {accountApi} from './api';
 
 interface Account {
@@ -10,6 +12,8 @@ interface Account {
   expired: boolean;
   /** This phone has asked for the account to be deleted, whether or not it heard back. */
   deletionAsked?: boolean;
+  /** When the server last confirmed a change, on the phone's clock. */
+  changedAt?: number;
 }
 
 const initialState: Account = {user: null, expired: false};
@@ -37,9 +41,22 @@ export const accountSlice = createSlice({
       .addMatcher(deleteMe.matchPending, state => {
         state.deletionAsked = true;
       })
-      .addMatcher(userArrived, (state, {payload}) => {
-        state.user = payload;
-      }),
+      // Replies carry no version, so each counts only for what it alone can know.
+      .addMatcher(updateMe.matchFulfilled, (state, action) => {
+        merge(state.user, action.meta.arg.originalArgs.body);
+        state.changedAt = timingOf(action).heardAt;
+      })
+      .addMatcher(
+        isAnyOf(me.matchFulfilled, signIn.matchFulfilled),
+        (state, action) => {
+          const {askedAt, heardAt} = timingOf(action);
+          const {changedAt = 0} = state;
+          const wasOvertaken = askedAt < changedAt && changedAt <= heardAt;
+          if (!wasOvertaken) {
+            state.user = action.payload;
+          }
+        },
+      ),
 });
 
 export const {expiryShown} = accountSlice.actions;

@@ -5,7 +5,7 @@ import {buzz} from '../../src/device/buzz';
 import type {Alert} from '../../src/device/types';
 import {openLink} from '../../src/navigation/links';
 import {rootNavigation} from '../../src/navigation/routes';
-import {showToast, type Toast} from '../../src/ui/toasts';
+import {dismissToast, showToast, type Toast} from '../../src/ui/toasts';
 import type {AppThunk, RootState} from '../../store';
 import {selectLocale} from '../preferences/slice';
 import {queueApi} from '../queue/api';
@@ -22,7 +22,12 @@ const LOOKS: Record<InboxItem['kind'], Pick<Toast, 'icon' | 'tone'>> = {
   announcement: {icon: 'bullhorn-outline', tone: 'accent'},
 };
 
-const toasts = new Map<string, () => void>();
+interface Shown {
+  toast: Toast;
+  link: string;
+}
+
+const toasts = new Map<string, Shown>();
 
 /** Or about to be: a card that starts near is alerted before the reply to its join. */
 function isCardOnScreen(state: RootState, {kind, targetId}: InboxItem) {
@@ -76,21 +81,34 @@ export const raise =
       },
     };
     if (inFront) {
-      toasts.set(alert.id, showToast(toastOf(state, item, alert)));
+      const toast = toastOf(state, item, alert);
+      toasts.set(alert.id, {toast, link: alert.link});
+      showToast(toast);
       buzz('alert');
     } else {
       void alerts.show(alert);
     }
   };
 
+function dismissToasts(chosen: (id: string, shown: Shown) => unknown) {
+  for (const [id, shown] of toasts) {
+    if (chosen(id, shown)) {
+      dismissToast(shown.toast);
+      toasts.delete(id);
+    }
+  }
+}
+
+/** For when the user has got there by another way. */
+export const dismissToastsTo = (target: string) =>
+  dismissToasts((_id, {toast, link}) => toast.action && link === target);
+
 export function takeDown(alertId: string) {
-  toasts.get(alertId)?.();
-  toasts.delete(alertId);
+  dismissToasts(id => id === alertId);
   void alerts.cancel(alertId);
 }
 
 export function takeAllDown() {
-  toasts.forEach(dismiss => dismiss());
-  toasts.clear();
+  dismissToasts(() => true);
   void alerts.cancelAll();
 }

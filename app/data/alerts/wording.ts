@@ -16,7 +16,7 @@ export function describePlace(
   {calledAt, queue, peopleAhead}: LiveCard,
 ): string {
   if (calledAt) {
-    return t('card.showBy', {time: eventTime(callDeadline(calledAt))});
+    return t('queue.comeBy', {time: eventTime(callDeadline(calledAt))});
   }
   const ahead =
     peopleAhead > 0

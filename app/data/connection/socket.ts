@@ -14,9 +14,14 @@ export function openSocket(dispatch: AppDispatch, signedIn: boolean): Socket {
     tryAllTransports: true,
     reconnectionDelayMax: 15_000,
     async auth(send) {
+      const {engine} = socket.io;
       const token = signedIn
         ? await accessToken().catch(() => null)
         : undefined;
+      // During a slow refresh, a newer connection may have taken over.
+      if (engine !== socket.io.engine) {
+        return;
+      }
       if (token === null) {
         // Going on as a visitor would look live, and miss the user's own call.
         socket.disconnect();

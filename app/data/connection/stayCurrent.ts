@@ -1,9 +1,14 @@
 import type {EventPayload} from '@companion/core';
+import type {UnknownAction} from '@reduxjs/toolkit';
 import random from 'lodash/random';
+import throttle from 'lodash/throttle';
 import {AppState} from 'react-native';
 import {floorImages} from '../../src/device/floorImages';
 import {onConnectivity} from '../../src/device/network';
 import type {AppThunk} from '../../store';
+import {api} from '../../store/api';
+import {toFailure} from '../../store/failure';
+import {listen} from '../../store/listeners';
 import {selectUser} from '../account/slice';
 import {selectCatalogue} from '../catalogue/slice';
 import {catchUp, reloadTopic} from './catchUp';
@@ -14,6 +19,15 @@ const FIRST_POLL_MS = 2000;
 const SLOWEST_POLL_MS = 20_000;
 /** A whole hall hears of an import or an announcement in the same instant. */
 const CROWD_SPREAD_MS = 5000;
+/** The server pings every 25 seconds. */
+const LONGEST_SILENCE_MS = 30_000;
+/** A busy hall sends many events a second, and each need not be two actions. */
+const NOTE_LIFE_EVERY_MS = 5000;
+
+/** The write may have gone through, and the socket may be dead without knowing it. */
+const isUnansweredWrite = (action: UnknownAction) =>
+  action.type === `${api.reducerPath}/executeMutation/rejected` &&
+  ['offline', 'timeout'].includes(toFailure(action.payload).reason);
 
 /**
  * Keeps the cache current until the returned function is called: by socket,
@@ -24,6 +38,7 @@ export const stayCurrent = (): AppThunk<() => void> => (dispatch, getState) => {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let pollMs = FIRST_POLL_MS;
   let stopped = false;
+  let heardAt = 0;
 
   function syncIn(delayMs: number) {
     if (!stopped) {
@@ -78,13 +93,13 @@ export const stayCurrent = (): AppThunk<() => void> => (dispatch, getState) => {
     }
   }
 
-  /** Skips whatever is left of the backoff. */
+  /** Skips whatever is left of the backoff. A socket that has been silent died while the app slept. */
   function wake() {
-    if (socket.connected) {
-      void sync();
-    } else {
+    pollMs = FIRST_POLL_MS;
+    if (!socket.connected || Date.now() - heardAt > LONGEST_SILENCE_MS) {
       socket.disconnect().connect();
     }
+    void sync();
   }
 
   function lose() {
@@ -92,9 +107,19 @@ export const stayCurrent = (): AppThunk<() => void> => (dispatch, getState) => {
     poll();
   }
 
-  const noteLife = () =>
-    selectIsLive(getState()) && dispatch(synced(Date.now()));
+  const markSynced = throttle(
+    () => selectIsLive(getState()) && dispatch(synced(Date.now())),
+    NOTE_LIFE_EVERY_MS,
+    {trailing: false},
+  );
+
+  function noteLife() {
+    heardAt = Date.now();
+    markSynced();
+  }
+
   socket
+    .on('connect', noteLife)
     .on('connect', sync)
     .on('disconnect', lose)
     .on('connect_error', lose)
@@ -117,6 +142,7 @@ export const stayCurrent = (): AppThunk<() => void> => (dispatch, getState) => {
   );
   const subscriptions = [
     () => foreground.remove(),
+    listen({predicate: isUnansweredWrite, effect: poll}),
     onConnectivity(hasNetwork => {
       if (!hasNetwork) {
         socket.disconnect();

@@ -101,7 +101,7 @@ export const card = defineTexts({
   },
   sold_outHint: {
     en: 'The queue has ended, so there is no need to go. Other Circles may still have room.',
-    th: 'คิวสิ้นสุดแล้ว ไม่ต้องไปที่บูท ลองดูเซอร์เคิลอื่นที่ยังเปิดรับคิว',
+    th: 'คิวสิ้นสุดแล้ว ไม่ต้องไปที่บูท ลองดูบูทอื่นที่ยังเปิดรับคิว',
     ja: '受付は終了したため、お越しいただく必要はありません。ほかのサークルもご覧ください。',
     'zh-Hans': '排队已结束，无需前往。可以看看其他社团。',
     'zh-Hant': '排隊已結束，不必前往。可以看看其他社團。',

@@ -129,8 +129,8 @@ export const queue = defineTexts({
   },
   live: {
     en: 'Live',
-    th: 'สด',
-    ja: 'ライブ',
+    th: 'อัปเดตสด',
+    ja: '最新',
     'zh-Hans': '实时',
     'zh-Hant': '即時',
   },
@@ -189,5 +189,12 @@ export const queue = defineTexts({
     ja: '整理券の一覧を見る',
     'zh-Hans': '查看我的排队卡',
     'zh-Hant': '查看我的排隊卡',
+  },
+  comeBy: {
+    en: 'Be there by {{time}}',
+    th: 'ไปที่บูทก่อน {{time}} น.',
+    ja: '{{time}}までにブースへ',
+    'zh-Hans': '请在{{time}}前到达',
+    'zh-Hant': '請在{{time}}前抵達',
   },
 });

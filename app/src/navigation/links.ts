@@ -1,18 +1,33 @@
 import {APP_SCHEME} from '@companion/core';
-import type {LinkingOptions} from '@react-navigation/native';
+import {
+  getActionFromState,
+  getStateFromPath,
+  type LinkingOptions,
+} from '@react-navigation/native';
 import {Linking} from 'react-native';
 import {alerts} from '../device/alerts';
-import type {StackParams} from './routes';
+import {rootNavigation, type StackParams} from './routes';
 
 export const LINK_PREFIX = `${APP_SCHEME}://`;
 
 let follow: ((link: string) => void) | undefined;
 let held: string | null = null;
 
+/** In a browser, the navigator never calls `subscribe`. */
+function followInPreview(link: string) {
+  const state = getStateFromPath(link.replace(LINK_PREFIX, ''), linking.config);
+  const action = state && getActionFromState(state, linking.config);
+  if (action) {
+    rootNavigation.dispatch(action);
+  }
+}
+
 /** Until the age gate is passed there is no navigator, and a link waits for one. */
 export function openLink(link: string) {
   if (follow) {
     follow(link);
+  } else if (rootNavigation.isReady()) {
+    followInPreview(link);
   } else {
     held = link;
   }

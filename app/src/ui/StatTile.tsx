@@ -1,7 +1,10 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {radius, space, surface, useColors} from '../theme';
 import {Text, type Ink} from './Text';
+
+/** Three fit across a card on the smallest phone. */
+const NARROWEST = 72;
 
 interface Props {
   label: string;
@@ -13,10 +16,15 @@ interface Props {
 
 export function StatTile({label, value, unit, ink}: Props) {
   const colors = useColors();
+  const flexBasis = NARROWEST * useWindowDimensions().fontScale;
   return (
     <View
       accessible
-      style={[styles.tile, surface(colors), {backgroundColor: colors.raised}]}>
+      style={[
+        styles.tile,
+        surface(colors),
+        {backgroundColor: colors.raised, flexBasis},
+      ]}>
       <Text variant="caption" ink="quiet" centred>
         {label}
       </Text>
@@ -37,7 +45,6 @@ const styles = StyleSheet.create({
   tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
   tile: {
     flexGrow: 1,
-    flexBasis: 72,
     justifyContent: 'space-between',
     gap: 2,
     paddingVertical: space.md,

@@ -1,16 +1,18 @@
 import {isInLine} from '@companion/core';
+import {StyleSheet} from 'react-native';
 import {selectUserId} from '../../../data/account/slice';
 import {useCatchUp} from '../../../data/connection/hooks';
 import {useCards} from '../../../data/queue/hooks';
 import type {LiveCard} from '../../../data/queue/liveCards';
 import {useAppSelector} from '../../../store/hooks';
 import type {ScreenProps} from '../../navigation/routes';
-import {MissingScreen, Screen, Scroll} from '../../ui';
+import {MissingScreen, Screen, Scroll, Text} from '../../ui';
 import {VisitorScreen} from '../tickets/parts/VisitorScreen';
 import {CalledView} from './parts/CalledView';
 import {CardActions} from './parts/CardActions';
 import {FinishedView} from './parts/FinishedView';
 import {InLineView} from './parts/InLineView';
+import {useAlertsSeen} from './parts/useAlertsSeen';
 import {useCardPlace} from './parts/useCardPlace';
 
 function StateView({card}: {card: LiveCard}) {
@@ -25,9 +27,21 @@ function StateView({card}: {card: LiveCard}) {
 }
 
 function CardDetail({card}: {card: LiveCard}) {
+  const {boothName, hallName} = useCardPlace(card.boothId);
+  useAlertsSeen(card.id);
   return (
     <Screen
-      title={useCardPlace(card.boothId).boothName}
+      title={boothName}
+      action={
+        <Text
+          variant="label"
+          ink="quiet"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1}
+          style={styles.hall}>
+          {hallName}
+        </Text>
+      }
       footer={<CardActions card={card} />}>
       {/* Each new state starts from the top, wherever the last one was scrolled to. */}
       <Scroll key={card.status} source={useCatchUp()}>
@@ -51,3 +65,5 @@ export function QueueCardScreen({route}: ScreenProps<'QueueCard'>) {
     <MissingScreen loaded={loaded} source={source} />
   );
 }
+
+const styles = StyleSheet.create({hall: {maxWidth: '26%', textAlign: 'right'}});

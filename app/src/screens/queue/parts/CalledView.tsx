@@ -11,7 +11,7 @@ import {STATUS_LOOKS} from './statusLooks';
 import {useWalk} from './useWalk';
 
 /** The header, the top of the pass with its number, and the pinned button. */
-const AROUND_THE_QR = 384;
+const AROUND_THE_QR = 388;
 const [SMALLEST_QR, LARGEST_QR] = [140, 248];
 
 interface Props {

@@ -1,9 +1,9 @@
 import {isActive} from '@companion/core';
-import {useWindowDimensions, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {LiveCard} from '../../../../data/queue/liveCards';
 import {useText} from '../../../hooks/useText';
-import {typeScale} from '../../../theme';
-import {Text} from '../../../ui';
+import {radius, typeScale} from '../../../theme';
+import {Picture, Row, Text} from '../../../ui';
 import {useCardPlace} from './useCardPlace';
 
 const SHORT_SCREEN = 720;
@@ -16,17 +16,21 @@ export const useIsShortScreen = () =>
 export function CardNumber({card}: {card: LiveCard}) {
   const {t} = useText();
   const {number, status} = card;
+  const {picture, circleNames} = useCardPlace(card.boothId);
   const fontSize =
     useIsShortScreen() || number > 999 ? typeScale.number.size : LARGEST;
   return (
     <View accessible>
-      <Text
-        variant="strong"
-        centred
-        numberOfLines={status === 'called' ? 1 : 2}
-        maxFontSizeMultiplier={1.3}>
-        {useCardPlace(card.boothId).circleNames}
-      </Text>
+      <Row gap="sm" style={styles.circle}>
+        {picture ? <Picture path={picture} style={styles.picture} /> : null}
+        <Text
+          variant="strong"
+          numberOfLines={status === 'called' ? 1 : 2}
+          maxFontSizeMultiplier={1.3}
+          style={styles.name}>
+          {circleNames}
+        </Text>
+      </Row>
       <Text
         variant="number"
         ink={isActive(status) || status === 'noshow' ? 'text' : 'quiet'}
@@ -41,3 +45,9 @@ export function CardNumber({card}: {card: LiveCard}) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  circle: {justifyContent: 'center'},
+  picture: {width: 32, height: 32, borderRadius: radius.round},
+  name: {flexShrink: 1},
+});

@@ -44,7 +44,7 @@ export function CardSummary({card}: {card: LiveCard}) {
   const restingTone = isActive(status) ? tone : 'neutral';
   return (
     <Card
-      tone={isUrgent ? tone : undefined}
+      style={isUrgent && {borderColor: colors[tone].fill}}
       onPress={() => navigation.navigate('QueueCard', {cardId: id})}>
       <Row wrap gap="sm" style={styles.top}>
         <Pill icon={icon} tone={tone} label={t(`queue.${status}`)} />

@@ -12,7 +12,7 @@ import {Line} from './Line';
 import {STATUS_LOOKS} from './statusLooks';
 import {useWalk} from './useWalk';
 
-const QR_SIZE = 120;
+const QR_SIZE = 132;
 
 function WhenToGo({card}: {card: LiveCard}) {
   const {t} = useText();

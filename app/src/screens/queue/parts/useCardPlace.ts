@@ -5,18 +5,19 @@ import {
 } from '../../../../data/catalogue/hooks';
 import {useText} from '../../../hooks/useText';
 
-/** Who a queue is for, and where. The booth is undefined once the organiser has removed it. */
+/** Who a queue is for, and where. A card outlasts a booth that the organiser removes. */
 export function useCardPlace(boothId: string) {
   const {t, local, nameOf} = useText();
   const booth = useBooth(boothId);
+  const circles = useCirclesAt(boothId);
   const hall = useHall(booth?.hall);
   const boothName = booth
     ? t('common.booth', {code: booth.code})
     : t('card.title');
   return {
-    booth,
+    picture: circles[0]?.thumbnailUrl,
     boothName,
     hallName: local(hall?.name ?? {}),
-    circleNames: useCirclesAt(boothId).map(nameOf).join(' · ') || boothName,
+    circleNames: circles.map(nameOf).join(' · ') || boothName,
   };
 }

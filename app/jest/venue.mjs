@@ -1,0 +1,48 @@
+// The real server with the demo event, in a process of its own, since Jest cannot load it.
+import {mkdtempSync, rmSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {queueUp} from '../../e2e/support/queue.ts';
+import {stageDemo} from '../../server/src/demo/demo.ts';
+import {startDemoProvider} from '../../server/src/demo/provider.ts';
+import {startServer} from '../../server/src/server.ts';
+import {createFixtures} from '../../server/test/support/fixtures.ts';
+
+const dataDir = mkdtempSync(join(tmpdir(), 'companion-jest-'));
+process.on('disconnect', () => {
+  rmSync(dataDir, {recursive: true});
+  process.exit();
+});
+
+const dir = join(import.meta.dirname, '../../demo-event');
+const provider = await startDemoProvider(
+  await stageDemo({dataDir}, {dir, isOurs: true}),
+);
+const server = await startServer({
+  dataDir,
+  port: 0,
+  host: '127.0.0.1',
+  oidc: provider.oidc,
+  logLevel: 'silent',
+});
+const fixtures = createFixtures(provider, () => server);
+const {booths} = await fixtures.visitor().catalogue();
+const boothAt = code => booths.find(booth => booth.code === code);
+let line;
+
+const commands = {
+  async queueUp(ahead) {
+    line = await queueUp({...fixtures, boothAt}, ahead);
+    const {me, card} = line;
+    await fixtures.ticket({userId: me.id, subject: me.subject});
+    return {card, token: me.token, user: await me.me()};
+  },
+  next: times => line.next(times),
+  serve: () => line.serve(),
+  asHolder: (call, input) => line.me[call](input),
+};
+
+process.on('message', async ([name, ...input]) =>
+  process.send((await commands[name](...input)) ?? null),
+);
+process.send(server.url);
