@@ -68,6 +68,7 @@ export const stayCurrent = (): AppThunk<() => void> => (dispatch, getState) => {
     clearTimeout(timer);
     timer = undefined;
     const {id} = socket;
+    const wasCutOff = getState().connection.failure !== null;
     let reached = false;
     const caughtUp = await dispatch(
       catchUp(() => {
@@ -76,9 +77,10 @@ export const stayCurrent = (): AppThunk<() => void> => (dispatch, getState) => {
         if (socket.id === id) {
           report(socket.connected);
         }
-        // A socket that the server dropped or refused waits for us. The token has now been renewed.
-        if (!socket.active && !stopped) {
-          socket.connect();
+        // A socket that the server dropped or refused waits for us, and the token has now
+        // been renewed. One that failed with the signal need not sit out its backoff.
+        if (!socket.connected && (wasCutOff || !socket.active) && !stopped) {
+          socket.disconnect().connect();
         }
       }),
     );
