@@ -4,7 +4,7 @@ import {fontFor} from '../device/fonts';
 import {useText} from '../hooks/useText';
 import {radius, space, TOUCH, typeScale, useColors} from '../theme';
 import {Icon} from './Icon';
-import {Row} from './Row';
+import {Fill, Row} from './Row';
 import {Text, TypefaceContext} from './Text';
 import {Touchable} from './Touchable';
 
@@ -51,13 +51,24 @@ function Input({
   );
 }
 
-export function TextField({error, ...input}: Props & {error?: string | null}) {
+interface FieldProps extends Props {
+  error?: string | null;
+  /** A button on the same line as the box. */
+  action?: ReactNode;
+}
+
+export function TextField({error, action, ...input}: FieldProps) {
   return (
     <View style={styles.field}>
       <Text variant="label" ink="quiet" aria-hidden>
         {input.label}
       </Text>
-      <Input {...input} />
+      <Row gap="sm">
+        <Fill>
+          <Input {...input} />
+        </Fill>
+        {action}
+      </Row>
       {error ? (
         <Text variant="label" ink="urgent" role="alert">
           {error}

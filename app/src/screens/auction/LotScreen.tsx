@@ -1,32 +1,26 @@
-import {formatMoney, minimumBid} from '@companion/core';
+import {formatMoney} from '@companion/core';
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet} from 'react-native';
-import {useLots, useLotStatus, type Lot} from '../../../data/auction/hooks';
+import {useLots, type Lot} from '../../../data/auction/hooks';
 import {useText} from '../../hooks/useText';
 import type {ScreenProps} from '../../navigation/routes';
 import {
   Card,
-  Countdown,
   DetailScreen,
   MissingScreen,
   RoundButton,
-  Row,
   StatTile,
   StatTiles,
   Text,
   type Source,
 } from '../../ui';
 import {Credit} from '../gallery/parts/Credit';
-import {BidForm} from './parts/BidForm';
+import {BidBar} from './parts/BidBar';
 import {BidHistory} from './parts/BidHistory';
 import {LeadNotice, priceOf, StatusLine} from './parts/LotFacts';
-import {PriceLine} from './parts/PriceLine';
 
 function LotDetail({lot, source}: {lot: Lot; source: Source}) {
   const {t, local} = useText();
   const navigation = useNavigation();
-  const status = useLotStatus(lot);
-  const isLive = status === 'live';
   const {label, amount} = priceOf(lot);
   return (
     <DetailScreen
@@ -42,7 +36,7 @@ function LotDetail({lot, source}: {lot: Lot; source: Source}) {
           }
         />
       }
-      footer={<BidForm lot={lot} isLive={isLive} />}>
+      footer={<BidBar lot={lot} />}>
       <Credit artwork={lot.artwork} />
       <Card>
         <StatusLine lot={lot} />
@@ -54,20 +48,6 @@ function LotDetail({lot, source}: {lot: Lot; source: Source}) {
             unit={t('auction.currency')}
           />
         </StatTiles>
-        {isLive && (
-          <PriceLine label={t('auction.minimumBid')} amount={minimumBid(lot)} />
-        )}
-        {status !== 'closed' && (
-          <Row wrap gap="xs" style={styles.clock}>
-            <Text variant="small" ink="quiet">
-              {t(isLive ? 'auction.endsIn' : 'auction.startsIn')}
-            </Text>
-            <Countdown
-              variant="strong"
-              until={isLive ? lot.endsAt : lot.startsAt}
-            />
-          </Row>
-        )}
       </Card>
       <Text variant="small" ink="quiet">
         {t('auction.terms')}
@@ -87,5 +67,3 @@ export function LotScreen({route}: ScreenProps<'Lot'>) {
     <MissingScreen loaded={Boolean(lots)} source={source} />
   );
 }
-
-const styles = StyleSheet.create({clock: {justifyContent: 'space-between'}});

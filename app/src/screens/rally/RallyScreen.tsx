@@ -45,7 +45,7 @@ export function RallyScreen({navigation}: ScreenProps<'Rally'>) {
         )}
         {rally && total > 0 && (
           <>
-            <Text variant="title">
+            <Text variant="heading">
               {t('rally.progress', {collected: rally.collected, total})}
             </Text>
             <Text variant="small" ink="quiet">

@@ -6,12 +6,13 @@ import {
   type AuctionLot,
 } from '@companion/core';
 import {useState} from 'react';
-import {Keyboard} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
 import {usePlaceBidMutation} from '../../../../data/auction/api';
 import {useNow} from '../../../../data/connection/hooks';
 import {useAction} from '../../../hooks/useAction';
 import {useText} from '../../../hooks/useText';
 import {Button, Sheet, showToast, Strip, TextField} from '../../../ui';
+import {PriceLine} from './Lines';
 
 /** This many times the minimum may be a slip of the thumb. */
 const FAR_ABOVE = 2;
@@ -70,36 +71,38 @@ export function BidForm({lot, isLive}: {lot: AuctionLot; isLive: boolean}) {
     }
   }
 
-  if (!isLive) {
-    return (
-      <Strip tone="neutral" icon="gavel" text={t('failures.lot_not_live')} />
-    );
-  }
   return (
-    <>
-      <TextField
-        label={t('auction.amount')}
-        inputMode="decimal"
-        maxLength={20}
-        readOnly={busy}
-        value={typed}
-        onChangeText={edit}
-        error={errors[stage]}
-      />
-      <Button
-        icon="gavel"
-        label={t(resend ? 'common.retry' : 'auction.bid')}
-        busy={busy}
-        onPress={submit}
-      />
-      {stage === 'confirming' && amount !== null && (
-        <Sheet
-          title={t('auction.confirm', {amount: formatMoney(amount)})}
-          onClose={() => setStage('typing')}
-          confirm={{label: t('auction.bid'), onPress: () => send(amount)}}>
-          <Strip tone="gold" text={t('auction.farAbove', {minimum})} />
-        </Sheet>
-      )}
-    </>
+    isLive && (
+      <>
+        <PriceLine label={t('auction.minimumBid')} amount={minimumBid(lot)} />
+        <TextField
+          label={t('auction.amount')}
+          inputMode="decimal"
+          maxLength={20}
+          readOnly={busy}
+          value={typed}
+          onChangeText={edit}
+          error={errors[stage]}
+          action={
+            <Button
+              style={styles.button}
+              label={t(resend ? 'common.retry' : 'auction.bid')}
+              busy={busy}
+              onPress={submit}
+            />
+          }
+        />
+        {stage === 'confirming' && amount !== null && (
+          <Sheet
+            title={t('auction.confirm', {amount: formatMoney(amount)})}
+            onClose={() => setStage('typing')}
+            confirm={{label: t('auction.bid'), onPress: () => send(amount)}}>
+            <Strip tone="gold" text={t('auction.farAbove', {minimum})} />
+          </Sheet>
+        )}
+      </>
+    )
   );
 }
+
+const styles = StyleSheet.create({button: {minWidth: '33%', maxWidth: '55%'}});

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {useBids} from '../../../../data/auction/hooks';
 import {useText} from '../../../hooks/useText';
 import {Card, Pending, Section, Text} from '../../../ui';
-import {PriceLine} from './PriceLine';
+import {PriceLine} from './Lines';
 
 export const BidHistory = memo(function History({lotId}: {lotId: string}) {
   const {t, moment} = useText();

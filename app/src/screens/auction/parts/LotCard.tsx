@@ -6,7 +6,7 @@ import {useText} from '../../../hooks/useText';
 import {Card, Fill, Row, Text, Thumbnail} from '../../../ui';
 import {Credit} from '../../gallery/parts/Credit';
 import {LeadNotice, priceOf, StatusLine} from './LotFacts';
-import {PriceLine} from './PriceLine';
+import {PriceLine} from './Lines';
 
 export const LotCard = memo(function Listed({lot}: {lot: Lot}) {
   const {t, local} = useText();
