@@ -9,6 +9,7 @@ export {failures} from './failures';
 export {gallery} from './gallery';
 export {home} from './home';
 export {inbox} from './inbox';
+export {map} from './map';
 export {privacy} from './privacy';
 export {profile} from './profile';
 export {queue} from './queue';

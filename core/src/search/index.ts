@@ -1,2 +1,3 @@
 export {createBoothLookup, type BoothLookup} from './boothCodes';
 export {createCircleSearch, type CircleSearch} from './circleSearch';
+export {fold, foldWords} from './fold';

@@ -1,6 +1,6 @@
-import {Screen} from '../../ui';
+import {VenueMap} from './parts/VenueMap';
+import {WithHalls} from './parts/WithHalls';
 
-// Not built yet.
 export function MapScreen() {
-  return <Screen title="Map">{null}</Screen>;
+  return <WithHalls>{halls => <VenueMap halls={halls} />}</WithHalls>;
 }

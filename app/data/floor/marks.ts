@@ -1,0 +1,36 @@
+import {isActive, isFull} from '@companion/core';
+import {createSelector} from '@reduxjs/toolkit';
+import type {RootState} from '../../store';
+import {selectCatalogue} from '../catalogue/slice';
+import {selectFavourites} from '../favourites/slice';
+import {readCards} from '../queue/liveCards';
+import {selectQueue} from '../queue/queuesSlice';
+
+/** The ids of the booths of favourite Circles. */
+export const selectFavouriteBooths = createSelector(
+  selectCatalogue,
+  selectFavourites,
+  (catalogue, favourites) =>
+    catalogue?.circles.flatMap(({id, boothIds}) =>
+      favourites.has(id) ? boothIds : [],
+    ) ?? [],
+);
+
+/** The ids of the booths whose queue can be joined. */
+export const readOpenBooths = (state: RootState): string[] =>
+  Object.keys(state.queues.byBooth).filter(id => {
+    const queue = selectQueue(state, id);
+    return queue?.queueOpen && !isFull(queue);
+  });
+
+const readActiveCards = (state: RootState) =>
+  readCards(state).filter(card => isActive(card.status));
+
+/** The ids of the booths where the user holds a card, in an order that queues do not change. */
+export const readCardBooths = (state: RootState): string[] =>
+  readActiveCards(state)
+    .map(card => card.boothId)
+    .sort();
+
+export const readCardAt = (state: RootState, boothId: string) =>
+  readActiveCards(state).find(card => card.boothId === boothId);

@@ -1,0 +1,41 @@
+import {useColors} from '.';
+import {dark, light} from './palette';
+
+/** The organiser's plan can be any colours, so each mark brings its own ground. */
+const darkMap = {
+  /** Under the plan: it shows through a transparent one, and stands in for a missing one. */
+  paper: '#DDE0E7',
+  /** Over the plan. */
+  veil: '#080D1BB3',
+  booth: '#1B2130E0',
+  boothEdge: '#7C869C',
+  code: dark.text,
+  favourite: '#6B5514',
+  card: '#24427F',
+  route: '#8FB3FF',
+  onRoute: dark.onFill,
+  /** The line round a marker. */
+  rim: dark.page,
+  halo: '#8FB3FF4D',
+  shadow: '0 2px 8px #00000066',
+};
+
+export type MapColors = typeof darkMap;
+
+const lightMap: MapColors = {
+  paper: '#DDE0E7',
+  veil: '#F4F5F84D',
+  booth: '#FFFFFFB8',
+  boothEdge: '#7B8496',
+  code: light.text,
+  favourite: '#F7DE8B',
+  card: '#C3D5FB',
+  route: light.accent.fill,
+  onRoute: light.onFill,
+  rim: light.card,
+  halo: '#2F5FCC3D',
+  shadow: '0 2px 8px #11182733',
+};
+
+export const useMapColors = (): MapColors =>
+  useColors().isDark ? darkMap : lightMap;
