@@ -45,6 +45,10 @@ const isAccessToken = (claims: Claims) =>
     /^(id|refresh|offline|logout)(_token)?$/i.test(String(kind)),
   );
 
+/** A refusal whose cause is logged, because it points at the server's or the provider's settings. */
+const misconfigured = (cause: string) =>
+  new Refusal('unauthenticated', {}, {cause});
+
 /** Known keys stay in use while the provider is away, so that its outage stops no queue. */
 function signingKeys({jwks_uri: url}: Metadata): JWTVerifyGetKey {
   const keys = createRemoteJWKSet(new URL(url), {
@@ -98,15 +102,24 @@ export function createAccountService({
         })
       ).payload;
     } catch (error) {
+      if (error instanceof errors.JWTClaimValidationFailed) {
+        throw misconfigured(error.message);
+      }
       throw error instanceof Refusal ? error : new Refusal('unauthenticated');
     }
   }
 
   async function opaqueClaims(token: string): Promise<Claims> {
     const endpoint = client && (await provider()).introspection_endpoint;
-    const claims = endpoint ? await introspect(endpoint, client, token) : {};
-    if (claims.active !== true || ![claims.aud].flat().includes(audience)) {
+    if (!endpoint) {
+      throw misconfigured('it is not a JWT, and introspection is not set up');
+    }
+    const claims = await introspect(endpoint, client, token);
+    if (claims.active !== true) {
       throw new Refusal('unauthenticated');
+    }
+    if (![claims.aud].flat().includes(audience)) {
+      throw misconfigured('unexpected "aud" claim value');
     }
     return claims;
   }

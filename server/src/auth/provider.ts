@@ -59,11 +59,18 @@ export const discover = (issuer: string) =>
     },
   );
 
+/** A 400 can also mean that this server's own credentials are wrong, which must sign nobody out. */
+const blamesToken = async (response: Response) =>
+  response.status === 400 &&
+  /^(invalid_request|invalid_token|unsupported_token_type)$/.test(
+    String(claimsSchema.parse(await response.json()).error),
+  );
+
 export function introspect(
   endpoint: string,
   {id, secret}: NonNullable<OidcSettings['client']>,
   token: string,
-) {
+): Promise<Claims> {
   const credentials = btoa(
     `${encodeURIComponent(id)}:${encodeURIComponent(secret)}`,
   );
@@ -74,7 +81,8 @@ export function introspect(
       headers: {authorization: `Basic ${credentials}`},
       body: new URLSearchParams({token, token_type_hint: 'access_token'}),
     },
-    readClaims,
+    async response =>
+      (await blamesToken(response)) ? {} : readClaims(response),
   );
 }
 

@@ -26,6 +26,11 @@ program
 
 addOrganiserCommands(program);
 
+program
+  .command('openapi [file]')
+  .description('describe the HTTP interface as OpenAPI')
+  .action(async file => (await import('./openapi')).openapi(file));
+
 try {
   await program.parseAsync();
 } catch (error) {

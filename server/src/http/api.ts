@@ -32,7 +32,7 @@ interface Input<R extends Route> {
 }
 type Reply<R extends Route> = Promise<ReplyOf<R>>;
 
-const MAX_KEY_LENGTH = 200;
+export const MAX_KEY_LENGTH = 200;
 
 export const DONE = {ok: true} as const;
 

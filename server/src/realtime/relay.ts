@@ -1,6 +1,7 @@
 import {createAdapter} from '@socket.io/postgres-adapter';
 import type {FastifyBaseLogger} from 'fastify';
-import type {Pool} from 'pg';
+import {once} from 'lodash-es';
+import type {Pool, PoolClient} from 'pg';
 import type {Server} from 'socket.io';
 import type {Message} from './outbox';
 
@@ -12,21 +13,29 @@ function pack(messages: Message[]) {
   return json.length > NOTIFY_LIMIT ? Buffer.from(json) : json;
 }
 
-/** The adapter calls `connect` only for the connection that it listens on, and never gives a lost one back. */
-function watched(pool: Pool, onListeningAgain: () => void) {
-  let lost = false;
+/**
+ * The adapter calls `connect` only for the connection that it listens on. It
+ * gives back neither a lost one nor one that it is still setting up, and the
+ * pool would wait for those for ever.
+ */
+function lendToAdapter(pool: Pool, onListeningAgain: () => void) {
+  let listener: PoolClient | undefined;
   return {
     query: pool.query.bind(pool),
     async connect() {
       const client = await pool.connect();
-      client.once('end', () => {
-        lost = true;
-        client.release(true);
-      });
-      if (lost) {
+      client.release = once(client.release.bind(client, true));
+      client.once('end', client.release);
+      if (pool.ending) {
+        client.release();
+      } else if (listener) {
         onListeningAgain();
       }
-      return client;
+      return (listener = client);
+    },
+    end() {
+      listener?.release();
+      return pool.end();
     },
   } as Pool;
 }
@@ -41,8 +50,9 @@ export function openRelay(
   // Phones may have missed events meanwhile. Dropped, they reconnect and catch up.
   const dropPhones = () =>
     io.sockets.sockets.forEach(socket => socket.conn.close());
+  const lent = lendToAdapter(pool, dropPhones);
   io.adapter(
-    createAdapter(watched(pool, dropPhones), {
+    createAdapter(lent, {
       errorHandler: error => log.warn(`Socket adapter: ${error.message}`),
     }),
   );
@@ -53,7 +63,7 @@ export function openRelay(
     send: (messages: Message[]) => io.serverSideEmit('outbox', pack(messages)),
     async close() {
       await io.sockets.adapter.close();
-      await pool.end();
+      await lent.end();
     },
   };
 }

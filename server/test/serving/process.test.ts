@@ -55,6 +55,15 @@ describe.each(engines)('on $engine', ({newDatabase}) => {
     );
   });
 
+  test('a wrong audience is named in the log, once', async () => {
+    const server = await site.serve({OIDC_AUDIENCE: 'urn:a-slip'});
+    await site.attendees(3);
+    await server.stop();
+    expect(server.output().match(/unexpected \W+aud\W+ claim/g)).toHaveLength(
+      1,
+    );
+  });
+
   test('the log tells of a failure, and holds no token, code or email', async () => {
     const server = await site.serve();
     const line = await openLine(site, 1);
