@@ -4,12 +4,21 @@ import {useShow} from './support/useShow';
 
 const show = useShow();
 
-/** A visitor on a new lot, whose socket is connected and loses the messages that hold `lost`. */
+/** A visitor on a new lot, caught up, whose socket loses the messages that hold `lost`. */
 async function watchLot(lost = 'nothing is lost') {
   const {id} = await show.lot();
   const bidder = await show.attendee();
   const page = await show.phone(null);
-  let connected = false;
+  let [connected, caughtUp] = [false, false];
+  const underWay = new Set();
+  page
+    .on('request', request => {
+      underWay.add(request);
+      // News is among the last calls of a catch-up.
+      caughtUp ||= connected && request.url().endsWith('/api/news');
+    })
+    .on('requestfinished', request => underWay.delete(request))
+    .on('requestfailed', request => underWay.delete(request));
   await page.routeWebSocket(/socket\.io/, phone =>
     phone.connectToServer().onMessage(message => {
       connected ||= message.startsWith('40');
@@ -20,7 +29,7 @@ async function watchLot(lost = 'nothing is lost') {
   );
   await page.goto(`/lot/${id}`);
   await sees(page, 'No bids');
-  await expect.poll(() => connected).toBe(true);
+  await expect.poll(() => caughtUp && underWay.size === 0).toBe(true);
   return {id, page, bid: amount => bidder.placeBid({id, body: {amount}})};
 }
 
@@ -37,7 +46,6 @@ test("other people's bids arrive by socket alone", async () => {
 
 test('a bid that the socket skipped is fetched into the history', async () => {
   const {page, bid} = await watchLot('"amount":"1000"');
-  await page.waitForLoadState('networkidle');
   await bid('1000');
   await bid('1500');
   await expect.poll(() => bidsShown(page)).toBe(2);
@@ -45,7 +53,6 @@ test('a bid that the socket skipped is fetched into the history', async () => {
 
 test('a slow reply never turns a lot back', async () => {
   const {id, page, bid} = await watchLot();
-  await page.waitForLoadState('networkidle');
   const held = [];
   await page.route(/api\/lots/, async route => {
     const response = await route.fetch();

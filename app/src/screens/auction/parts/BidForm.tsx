@@ -41,9 +41,10 @@ export function BidForm({lot, isLive}: {lot: AuctionLot; isLive: boolean}) {
   const resend = stage === 'sent' ? retry : undefined;
   const errors = {
     typing: null,
-    faulted: refusal
-      ? explain(refusal.body)
-      : t('auction.notAnAmount', {example: minimum}),
+    faulted:
+      amount === null
+        ? t('auction.notAnAmount', {example: minimum})
+        : refusal && explain(refusal.body),
     confirming: null,
     sent: failure && explain(failure),
   };

@@ -1,3 +1,4 @@
+import type {Bid} from '@companion/core';
 import {memo} from 'react';
 import {View} from 'react-native';
 import {useBids} from '../../../../data/auction/hooks';
@@ -5,8 +6,21 @@ import {useText} from '../../../hooks/useText';
 import {Card, Pending, Section, Text} from '../../../ui';
 import {PriceLine} from './Lines';
 
-export const BidHistory = memo(function History({lotId}: {lotId: string}) {
+const BidRow = memo(function Listed({bid}: {bid: Bid}) {
   const {t, moment} = useText();
+  const bidder = t('auction.bidder', {alias: bid.alias});
+  return (
+    <View accessible role="listitem">
+      <PriceLine
+        label={`${bidder} · ${moment(bid.createdAt)}`}
+        amount={bid.amount}
+      />
+    </View>
+  );
+});
+
+export function BidHistory({lotId}: {lotId: string}) {
+  const {t} = useText();
   const {bids, source} = useBids(lotId);
   return (
     <Section icon="history" title={t('auction.history')}>
@@ -14,16 +28,11 @@ export const BidHistory = memo(function History({lotId}: {lotId: string}) {
       {bids?.length === 0 && <Text ink="quiet">{t('auction.noBids')}</Text>}
       {bids && bids.length > 0 && (
         <Card role="list">
-          {bids.map(({id, alias, amount, createdAt}) => (
-            <View key={id} accessible role="listitem">
-              <PriceLine
-                label={`${t('auction.bidder', {alias})} · ${moment(createdAt)}`}
-                amount={amount}
-              />
-            </View>
+          {bids.map(bid => (
+            <BidRow key={bid.id} bid={bid} />
           ))}
         </Card>
       )}
     </Section>
   );
-});
+}
