@@ -88,8 +88,10 @@ async function launch(kept = {}) {
 }
 
 const tap = async found => ui.fireEvent.press(await found);
+const layOut = (view, height) =>
+  ui.fireEvent(view, 'layout', {nativeEvent: {layout: {width: 390, height}}});
 
-test('a first launch with no signal has the bundled Circles', async () => {
+test('a first launch with no signal has the bundled Circles and floor', async () => {
   const screen = await launch();
   for (const text of [
     'English',
@@ -101,6 +103,16 @@ test('a first launch with no signal has the bundled Circles', async () => {
   }
   await tap(screen.findByLabelText('Circles'));
   expect(await screen.findByText('หมูน้อย')).toBeTruthy();
+
+  await tap(screen.findByLabelText('Map'));
+  const [frame, ...bars] = screen
+    .UNSAFE_getByType(require('../src/screens/map/MapScreen').MapScreen)
+    .findAll(({type, props}) => type === 'View' && props.onLayout);
+  layOut(frame, 700);
+  bars.forEach(bar => layOut(bar, 100));
+  await ui.waitFor(() =>
+    expect(screen.UNSAFE_getByProps({source: mockFloor})).toBeTruthy(),
+  );
 });
 
 test('the ticket still shows when the brightness call rejects', async () => {
