@@ -6,6 +6,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {configure, render} from '@testing-library/react-native';
 import mapValues from 'lodash/mapValues';
 import {createElement} from 'react';
+import {Image} from 'react-native';
 import {Provider} from 'react-redux';
 import {PersistGate} from 'redux-persist/integration/react';
 import {settings} from '../src/device/settings';
@@ -15,6 +16,9 @@ import {openStore} from '../store';
 import {holdTokens} from '../store/tokens';
 
 configure({asyncUtilTimeout: 30_000});
+
+// jest-expo's stand-in for this still expects callbacks.
+jest.spyOn(Image, 'getSize').mockResolvedValue({width: 1, height: 1});
 
 const keep = (key, slice) =>
   AsyncStorage.setItem(

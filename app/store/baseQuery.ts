@@ -38,7 +38,7 @@ export interface Timing {
 
 type Outcome = {data: unknown; error?: undefined} | {error: Failure};
 
-const http = fetchBaseQuery({baseUrl: settings.apiUrl});
+const http = fetchBaseQuery();
 
 async function exchange(
   {route, id = '', body, key, unlessVersion}: Call,
@@ -49,7 +49,7 @@ async function exchange(
   const sentAt = Date.now();
   const {data, error, meta} = await http(
     {
-      url: route.path.replace(':id', encodeURIComponent(id)),
+      url: settings.apiUrl + route.path.replace(':id', encodeURIComponent(id)),
       method: route.method,
       body,
       headers: {
