@@ -1,6 +1,7 @@
 import {CALL_WINDOW_MS} from '@companion/core';
 import {expect, test} from 'vitest';
 import {openLine} from '../server/test/support/line';
+import {phoneWithSignal} from './support/signal';
 import {calledCard, loseReply, serving} from './support/staff';
 import {control, sees, seesNo, signInAs, tap} from './support/user';
 import {useShow} from './support/useShow';
@@ -78,16 +79,10 @@ test('a Next whose reply was lost is retried without calling anyone, or turning 
 
 test('a reply that hangs does not hold up the next Next', async () => {
   const line = await openLine(show, 3);
-  const page = await consoleOf(line);
-  let answer;
-  await page.route(
-    '**/queue/next',
-    async route => {
-      const response = await route.fetch();
-      answer = () => route.fulfill({response});
-    },
-    {times: 1},
-  );
+  const {page, signal} = await phoneWithSignal(show, '/console', {
+    as: line.staff,
+  });
+  const reply = await signal.holdReply('**/queue/next');
   const failed = [];
   page.on('requestfailed', request => failed.push(request.url()));
   await tap(page, 'Next');
@@ -95,7 +90,7 @@ test('a reply that hangs does not hold up the next Next', async () => {
   await tap(page, 'Next');
   await calledCard(page, 2).waitFor();
   expect(failed).toEqual([]);
-  await answer();
+  await reply.release();
   await tap(page, 'Next');
   await serving(page, 3);
 });

@@ -1,16 +1,7 @@
 import {plainDigits} from '@companion/core';
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
 import {useText} from '../../../hooks/useText';
-import {
-  Button,
-  Fill,
-  Row,
-  Screen,
-  Scroll,
-  TextField,
-  Viewfinder,
-} from '../../../ui';
+import {Button, Screen, Scroll, TextField, Viewfinder} from '../../../ui';
 import {PreviousScan, ScanStatus} from './ScanStatus';
 import {useScanning} from './useScanning';
 
@@ -27,26 +18,24 @@ export function ScanDesk({boothId}: {boothId: string | undefined}) {
   const submit = () => asCode(typed) && scanning.check(asCode(typed));
 
   const entry = (
-    <Row gap="sm" style={styles.entry}>
-      <Fill>
-        <TextField
-          label={t('scan.code')}
-          value={typed}
-          maxLength={512}
-          enterKeyHint="go"
-          onChangeText={text => {
-            setTyped(text);
-            scanning.putAside();
-          }}
-          onSubmitEditing={submit}
+    <TextField
+      label={t('scan.code')}
+      value={typed}
+      maxLength={512}
+      enterKeyHint="go"
+      onChangeText={text => {
+        setTyped(text);
+        scanning.putAside();
+      }}
+      onSubmitEditing={submit}
+      action={
+        <Button
+          label={t('scan.check')}
+          disabled={scanning.busy || !asCode(typed)}
+          onPress={submit}
         />
-      </Fill>
-      <Button
-        label={t('scan.check')}
-        disabled={scanning.busy || !asCode(typed)}
-        onPress={submit}
-      />
-    </Row>
+      }
+    />
   );
 
   return (
@@ -59,5 +48,3 @@ export function ScanDesk({boothId}: {boothId: string | undefined}) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({entry: {alignItems: 'flex-end'}});
