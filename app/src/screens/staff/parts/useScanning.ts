@@ -31,21 +31,14 @@ export function useScanning(
     previous?: Verdict;
   }>({});
   const [inHand, setInHand] = useState('');
-  /** Showing a code again that got no answer is a retry: its first scan may have used it. */
-  const [unansweredKeys] = useState(() => new Map<string, string>());
 
-  const send = ({code, key: newKey}: {code: string; key: string}) => ({
-    async unwrap(): Promise<Verdict> {
-      const key = unansweredKeys.get(code) ?? newKey;
-      unansweredKeys.set(code, key);
-      const verdict = await scan({body: {code, boothId}, key})
+  const send = ({code, key}: {code: string; key: string}) => ({
+    unwrap: (): Promise<Verdict> =>
+      scan({body: {code, boothId}, key})
         .unwrap()
         .catch(
           error => AS_VERDICT[toFailure(error).reason] ?? Promise.reject(error),
-        );
-      unansweredKeys.delete(code);
-      return verdict;
-    },
+        ),
   });
 
   const {run, ...action} = useAction(send, {
