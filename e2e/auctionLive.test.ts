@@ -1,4 +1,5 @@
 import {expect, test} from 'vitest';
+import {moveApp} from './support/alerts';
 import {sees, text} from './support/user';
 import {useShow} from './support/useShow';
 
@@ -65,9 +66,7 @@ test('a slow reply never turns a lot back', async () => {
     .where('id', '=', id)
     .execute();
   // Coming back to the app makes it catch up.
-  await page.evaluate(() =>
-    document.dispatchEvent(new Event('visibilitychange')),
-  );
+  await moveApp(page, 'visible');
   await expect.poll(() => held.length).toBe(2);
 
   await bid('1500');
