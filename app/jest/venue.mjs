@@ -18,13 +18,15 @@ const dir = join(import.meta.dirname, '../../demo-event');
 const provider = await startDemoProvider(
   await stageDemo({dataDir}, {dir, isOurs: true}),
 );
-const server = await startServer({
-  dataDir,
-  port: 0,
-  host: '127.0.0.1',
-  oidc: provider.oidc,
-  logLevel: 'silent',
-});
+const serve = port =>
+  startServer({
+    dataDir,
+    port,
+    host: '127.0.0.1',
+    oidc: provider.oidc,
+    logLevel: 'silent',
+  });
+let server = await serve(0);
 const fixtures = createFixtures(provider, () => server);
 const {booths} = await fixtures.visitor().catalogue();
 const boothAt = code => booths.find(booth => booth.code === code);
@@ -39,6 +41,10 @@ const commands = {
   },
   next: times => line.next(times),
   serve: () => line.serve(),
+  goDown: () => server.close(),
+  async comeBack() {
+    server = await serve(Number(new URL(server.url).port));
+  },
   asHolder: (call, input) => line.me[call](input),
 };
 

@@ -1,4 +1,4 @@
-import {isActive, isInLine, type QueueCard} from '@companion/core';
+import {isActive, isInLine} from '@companion/core';
 import difference from 'lodash/difference';
 import differenceWith from 'lodash/differenceWith';
 import isEqual from 'lodash/isEqual';
@@ -6,6 +6,7 @@ import {alerts} from '../../src/device/alerts';
 import type {AppStore, RootState} from '../../store';
 import {itemsOf} from '../../store/ledger';
 import {watch} from '../../store/watch';
+import {selectIsCutOff} from '../connection/slice';
 import {readCards} from '../queue/liveCards';
 import {selectQueueReach, selectWantsQueueAlerts} from './access';
 import {standingAlertIds} from './due';
@@ -13,11 +14,8 @@ import {noticeFor} from './notice';
 import {takeDown} from './raise';
 import {reminderFor, reminderId} from './reminder';
 
-const alertIdsOf = (cards: QueueCard[]) =>
-  cards.flatMap(card => [
-    ...standingAlertIds(card),
-    ...(isInLine(card.status) ? [reminderId(card.id)] : []),
-  ]);
+const isFetching = ({api}: RootState) =>
+  Object.values(api.queries).some(query => query?.status === 'pending');
 
 /** All that the phone should be showing, or holding ready, for the user's cards. */
 function planOf(state: RootState) {
@@ -25,25 +23,33 @@ function planOf(state: RootState) {
     ? readCards(state).filter(card => isActive(card.status))
     : [];
   const means = selectQueueReach(state) === 'granted' && alerts.background;
+  const mustGuess =
+    means === 'reminder' || (means === 'service' && selectIsCutOff(state));
+  const reminders = cards
+    .filter(card => mustGuess && isInLine(card.status))
+    .map(card => reminderFor(state, card));
+  const notice = means === 'service' ? noticeFor(state, cards) : null;
   return {
-    alertIds: alertIdsOf(cards),
-    notice: means === 'service' ? noticeFor(state, cards) : null,
-    reminders: cards
-      .filter(card => means === 'reminder' && isInLine(card.status))
-      .map(card => reminderFor(state, card)),
+    alertIds: [
+      ...cards.flatMap(standingAlertIds),
+      ...reminders.map(reminder => reminder.id),
+    ],
+    // Undefined leaves the service as it is: the catch-up that ends the last card may yet bring its alert.
+    notice: notice ?? (isFetching(state) ? undefined : null),
+    reminders,
   };
 }
 
-/** Keeps Android's service and iOS's reminders in step with the cards, and takes down the alerts that these outlive. */
+/** Keeps Android's service and the reminders in step with the cards, and takes down the alerts that these outlive. */
 export function followCards(store: AppStore): () => void {
-  const leftByLastLaunch = alertIdsOf(
-    itemsOf(store.getState().personal.cards.byId),
-  );
+  const leftByLastLaunch = itemsOf(store.getState().personal.cards.byId)
+    .filter(card => isActive(card.status))
+    .flatMap(card => [...standingAlertIds(card), reminderId(card.id)]);
   return watch(store, planOf, (plan, before) => {
     difference(before?.alertIds ?? leftByLastLaunch, plan.alertIds).forEach(
       takeDown,
     );
-    if (!isEqual(plan.notice, before?.notice)) {
+    if (plan.notice !== undefined && !isEqual(plan.notice, before?.notice)) {
       void alerts.keepAlive(plan.notice);
     }
     differenceWith(plan.reminders, before?.reminders ?? [], isEqual)

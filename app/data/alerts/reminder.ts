@@ -12,7 +12,7 @@ const SOONEST_MIN = 1;
 
 export const reminderId = (cardId: string) => `reminder-${cardId}`;
 
-/** Stands in on iOS for the next alert of a card in line, counting from when its figures were last current. */
+/** Stands in for a card's next alert on a phone that will not hear it, counting from when its figures were last current. */
 export function reminderFor(
   state: RootState,
   card: LiveCard,

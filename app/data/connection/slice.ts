@@ -58,3 +58,7 @@ export const selectIsLive = (state: RootState): boolean =>
 /** The time of the figures on screen, once the connection is lost. Null while they can be trusted. */
 export const selectStaleSince = ({connection}: RootState): number | null =>
   connection.status === 'lost' ? connection.syncedAt : null;
+
+/** Neither the socket nor polling gets through. */
+export const selectIsCutOff = ({connection}: RootState): boolean =>
+  connection.status === 'lost' && connection.failure !== null;

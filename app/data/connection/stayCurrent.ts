@@ -12,7 +12,7 @@ import {listen} from '../../store/listeners';
 import {selectUser} from '../account/slice';
 import {selectCatalogue} from '../catalogue/slice';
 import {catchUp, reloadTopic} from './catchUp';
-import {selectIsLive, statusChanged, synced} from './slice';
+import {selectIsCutOff, selectIsLive, statusChanged, synced} from './slice';
 import {openSocket} from './socket';
 
 const FIRST_POLL_MS = 2000;
@@ -68,7 +68,7 @@ export const stayCurrent = (): AppThunk<() => void> => (dispatch, getState) => {
     clearTimeout(timer);
     timer = undefined;
     const {id} = socket;
-    const wasCutOff = getState().connection.failure !== null;
+    const wasCutOff = selectIsCutOff(getState());
     let reached = false;
     const caughtUp = await dispatch(
       catchUp(() => {

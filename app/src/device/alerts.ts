@@ -1,11 +1,10 @@
 import notifee, {
   AndroidImportance,
-  AndroidStyle,
   AuthorizationStatus,
   TriggerType,
 } from '@notifee/react-native';
 import {Platform} from 'react-native';
-import {notificationOf, plain} from './notifee/content';
+import {notificationOf} from './notifee/content';
 import {registerService, setService} from './notifee/service';
 import {initialLink, onOpen, registerTaps} from './notifee/taps';
 import {openAppSettings} from './phone';
@@ -40,12 +39,7 @@ async function compose(alert: Alert) {
     sound: 'default',
     vibration: true,
   });
-  return notificationOf(alert.id, alert, {
-    channelId,
-    ...(alert.body
-      ? {style: {type: AndroidStyle.BIGTEXT, text: plain(alert.body)}}
-      : {}),
-  });
+  return notificationOf(alert.id, alert, {channelId});
 }
 
 export const alerts: Alerts = {

@@ -53,6 +53,25 @@ test('with the screens closed, the service follows the card and alerts until it 
   expect(notifee.createTriggerNotification).not.toHaveBeenCalled();
 });
 
+test('while the server is out of reach, the notice gives its time and an estimate stands in', async () => {
+  const {id} = await pocketWithCard(5);
+  await venue('goDown');
+  try {
+    await waitFor(() => expect(notice().body).toMatch(/^As of \d\d:\d\d · /));
+    await waitFor(() =>
+      expect(notifee.createTriggerNotification).toHaveBeenCalledWith(
+        expect.objectContaining({title: 'Your turn may be near'}),
+        expect.anything(),
+      ),
+    );
+  } finally {
+    await venue('comeBack');
+  }
+  await waitFor(() => expect(notice().body).toMatch(/^Now serving/));
+  expect(notifee.cancelNotification).toHaveBeenCalledWith(`reminder-${id}`);
+  expect(notifee.stopForegroundService).not.toHaveBeenCalled();
+});
+
 test('turning Queue off, even from another phone, stops the service', async () => {
   await pocketWithCard(3);
   const body = {notificationPrefs: {queue: false}};

@@ -1,10 +1,14 @@
-import type {Notification, NotificationAndroid} from '@notifee/react-native';
+import {
+  AndroidStyle,
+  type Notification,
+  type NotificationAndroid,
+} from '@notifee/react-native';
 import escapeHtml from 'lodash/escape';
 import {Platform} from 'react-native';
 import type {AlertContent} from '../types';
 
 /** Android reads a notification's text as HTML, and a Circle may be called "<3". */
-export const plain = (text: string): string =>
+const plain = (text: string): string =>
   Platform.OS === 'android' ? escapeHtml(text).replace(/\n/g, '<br>') : text;
 
 export function notificationOf(
@@ -20,6 +24,7 @@ export function notificationOf(
     android: {
       smallIcon: 'ic_notification',
       pressAction: {id: 'default'},
+      ...(body ? {style: {type: AndroidStyle.BIGTEXT, text: plain(body)}} : {}),
       ...android,
     },
     ios: {sound: 'default'},

@@ -1,5 +1,6 @@
 import {useUpdateMeMutation} from '../../../../data/account/api';
 import {askForAlerts, selectQueueReach} from '../../../../data/alerts/access';
+import {selectIsCutOff} from '../../../../data/connection/slice';
 import {useAppDispatch, useAppSelector} from '../../../../store/hooks';
 import {alerts} from '../../../device/alerts';
 import {useAction} from '../../../hooks/useAction';
@@ -46,9 +47,7 @@ export function AlertWarning() {
 export function AlertPromise() {
   const {t} = useText();
   const reach = useAppSelector(selectQueueReach);
-  const isCutOff = useAppSelector(
-    ({connection}) => connection.status === 'lost' && !!connection.failure,
-  );
+  const isCutOff = useAppSelector(selectIsCutOff);
   if (reach !== 'granted') {
     return null;
   }

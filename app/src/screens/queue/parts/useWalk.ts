@@ -4,10 +4,12 @@ import {selectRouteFinder} from '../../../../data/catalogue/indexes';
 import {selectStart, selectWalk} from '../../../../data/floor/slice';
 import {useAppSelector} from '../../../../store/hooks';
 import {useText} from '../../../hooks/useText';
+import {useSpotName} from '../../map/parts/spotNames';
 
 /** The walk to a booth. Null if there is none, and until the floor has been prepared between frames. */
 export function useWalk(boothId: string) {
-  const {t, local} = useText();
+  const {t} = useText();
+  const nameOf = useSpotName();
   const findRoute = useAppSelector(selectRouteFinder);
   const [warmed, setWarmed] = useState<typeof findRoute>(null);
 
@@ -32,7 +34,5 @@ export function useWalk(boothId: string) {
     return null;
   }
   const minutes = walkMinutes(metres);
-  const from =
-    'code' in start ? t('common.booth', {code: start.code}) : local(start.name);
-  return {minutes, words: t('card.walk', {minutes, start: from})};
+  return {minutes, words: t('card.walk', {minutes, start: nameOf(start)})};
 }
