@@ -23,14 +23,9 @@ export const readOpenBooths = (state: RootState): string[] =>
     return queue?.queueOpen && !isFull(queue);
   });
 
-const readActiveCards = (state: RootState) =>
-  readCards(state).filter(card => isActive(card.status));
-
 /** The ids of the booths where the user holds a card, in an order that queues do not change. */
 export const readCardBooths = (state: RootState): string[] =>
-  readActiveCards(state)
+  readCards(state)
+    .filter(card => isActive(card.status))
     .map(card => card.boothId)
     .sort();
-
-export const readCardAt = (state: RootState, boothId: string) =>
-  readActiveCards(state).find(card => card.boothId === boothId);

@@ -113,6 +113,13 @@ export const map = defineTexts({
     'zh-Hans': '可排队的摊位及等待时间',
     'zh-Hant': '可排隊的攤位及等候時間',
   },
+  noWait: {
+    en: 'No wait',
+    th: 'ไม่ต้องรอ',
+    ja: '待ちなし',
+    'zh-Hans': '无需等待',
+    'zh-Hant': '免等候',
+  },
   grouped: {
     en: 'Several queues or favourites. Tap to zoom in.',
     th: 'มีหลายคิวหรือหลายรายการโปรด แตะเพื่อซูมเข้า',
@@ -197,6 +204,13 @@ export const map = defineTexts({
     'zh-Hans': '上一段',
     'zh-Hant': '上一段',
   },
+  details: {
+    en: 'Show details',
+    th: 'ดูรายละเอียด',
+    ja: '詳細を表示',
+    'zh-Hans': '显示详情',
+    'zh-Hant': '顯示詳細資訊',
+  },
   leaveRoute: {
     en: 'Leave the route',
     th: 'ออกจากเส้นทาง',
@@ -240,8 +254,8 @@ export const map = defineTexts({
     'zh-Hant': '你在哪裡？',
   },
   startsFrom: {
-    en: 'Routes now start from {{name}}.',
-    th: 'ตอนนี้เส้นทางเริ่มจาก{{name}}',
+    en: 'Routes start from {{name}}.',
+    th: 'เส้นทางเริ่มจาก{{name}}',
     ja: '現在の出発地は{{name}}です。',
     'zh-Hans': '路线目前从{{name}}出发。',
     'zh-Hant': '路線目前從{{name}}出發。',

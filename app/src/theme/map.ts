@@ -3,6 +3,8 @@ import {dark, light} from './palette';
 
 /** The organiser's plan can be any colours, so each mark brings its own ground. */
 const darkMap = {
+  /** Beyond the plan's edges. */
+  ground: '#2B303D',
   /** Under the plan: it shows through a transparent one, and stands in for a missing one. */
   paper: '#DDE0E7',
   /** Over the plan. */
@@ -23,6 +25,7 @@ const darkMap = {
 export type MapColors = typeof darkMap;
 
 const lightMap: MapColors = {
+  ground: '#D5D9E1',
   paper: '#DDE0E7',
   veil: '#F4F5F84D',
   booth: '#FFFFFFB8',

@@ -83,6 +83,7 @@ export function Floor({hall, frame, clear, journey, onTapNothing, ref}: Props) {
   const {markers, favouriteIds, cardIds} = useMarkers({
     hall,
     booths,
+    lettered: scale < limits.legible ? undefined : inSight,
     places,
     sight,
     journey,

@@ -2,7 +2,7 @@ import {waitMinutes} from '@companion/core';
 import isEqual from 'lodash/isEqual';
 import {memo} from 'react';
 import {useHall} from '../../../../data/catalogue/hooks';
-import {readCardAt} from '../../../../data/floor/marks';
+import {useCardAt} from '../../../../data/queue/hooks';
 import {selectQueue} from '../../../../data/queue/queuesSlice';
 import {useAppSelector} from '../../../../store/hooks';
 import {useText} from '../../../hooks/useText';
@@ -25,7 +25,7 @@ function QueueMarker({
     const queue = selectQueue(state, spot.id);
     return queue ? Math.ceil(waitMinutes(queue)) : 0;
   });
-  const wait = t('common.minutes', {minutes});
+  const wait = minutes ? t('common.minutes', {minutes}) : t('map.noWait');
   return (
     <Anchor
       at={at}
@@ -46,10 +46,11 @@ function CardMarker({
   marker: MarkerOf<'queue' | 'card'>;
 }) {
   const {t} = useText();
-  const number = useAppSelector(
-    state => readCardAt(state, spot.id)?.number ?? 0,
-  );
-  const status = useAppSelector(state => readCardAt(state, spot.id)?.status);
+  const card = useCardAt(spot.id);
+  if (!card) {
+    return null;
+  }
+  const {number, status} = card;
   return (
     <Anchor
       at={at}
@@ -61,7 +62,7 @@ function CardMarker({
       <Badge
         text={t('queue.number', {number})}
         starred={starred}
-        {...STATUS_LOOKS[status ?? 'waiting']}
+        {...STATUS_LOOKS[status]}
       />
     </Anchor>
   );

@@ -10,7 +10,7 @@ import {
   type Point,
 } from '../../../ui';
 import {boundsOf, rectAbout} from '../layout/areas';
-import {cameraOn, sightOf, type HallLimits} from '../layout/framing';
+import {cameraOn, filling, sightOf, type HallLimits} from '../layout/framing';
 import type {Journey} from '../parts/useJourney';
 
 /** Leaves room for the markers at the ends of what is shown. */
@@ -29,7 +29,11 @@ function cameraFor(
     return cameraOn(aim.spot, clear, limits, aim.scale);
   }
   return aim.on === 'step' && leg
-    ? cameraOn(boundsOf([...leg.points, ...goal]), padded(clear), limits)
+    ? filling(
+        cameraOn(boundsOf([...leg.points, ...goal]), padded(clear), limits),
+        clear,
+        limits,
+      )
     : cameraOn(rectOf(hall), clear, limits);
 }
 

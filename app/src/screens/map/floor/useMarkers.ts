@@ -8,12 +8,15 @@ import {
 } from '../../../../data/floor/marks';
 import {isBooth, type Amenity} from '../../../../data/floor/spots';
 import {useAppSelector} from '../../../../store/hooks';
+import {middleOf} from '../../../ui';
 import {clusterBooths} from '../layout/clusters';
 import type {Sight} from '../layout/framing';
 import {
   anchorOf,
   clusterMarker,
+  intoAisle,
   placeMarkers,
+  type BoothMarker,
   type Marker,
 } from '../layout/markers';
 import type {Journey} from '../parts/useJourney';
@@ -54,6 +57,8 @@ function journeyMarkers({start, selected, walk, step}: Journey, hall: Hall) {
 interface Scene {
   hall: Hall;
   booths: Booth[];
+  /** The booths in sight, if their codes show. */
+  lettered: Booth[] | undefined;
   places: Amenity[];
   sight: Sight;
   journey: Journey;
@@ -64,6 +69,7 @@ interface Scene {
 export function useMarkers({
   hall,
   booths,
+  lettered,
   places,
   sight,
   journey,
@@ -88,20 +94,28 @@ export function useMarkers({
     };
   }, [booths, hall, sight.scale, favouriteIds, openIds, cardIds, selectedId]);
 
+  const settle = (marker: BoothMarker) =>
+    lettered ? intoAisle(marker, lettered, sight.scale) : marker;
   const own = [
-    ...held.map((spot): Marker => ({
-      key: spot.id,
-      at: anchorOf(spot),
-      kind: 'card',
-      spot,
-      starred: favourite.has(spot.id),
-    })),
+    ...held.map(spot =>
+      settle({
+        key: spot.id,
+        at: middleOf(spot),
+        kind: 'card',
+        spot,
+        starred: favourite.has(spot.id),
+      }),
+    ),
     ...journeyMarkers(journey, hall),
   ];
-  const amenities = placeMarkers(places, sight, own);
+  const amenities = placeMarkers(
+    places,
+    sight,
+    own.filter(({kind}) => kind !== 'pin'),
+  );
   const grouped = clustersIn(
     sight.area,
     most - own.length - amenities.length,
-  ).map(cluster => clusterMarker(cluster, open, favourite));
+  ).map(cluster => settle(clusterMarker(cluster, open, favourite)));
   return {markers: [...amenities, ...grouped, ...own], favouriteIds, cardIds};
 }

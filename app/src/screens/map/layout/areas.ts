@@ -12,6 +12,10 @@ export const widen = ({x, y, w, h}: Rect, by: number): Rect => ({
 export const overlap = (a: Rect, b: Rect): boolean =>
   a.x < b.x + b.w && b.x < a.x + a.w && a.y < b.y + b.h && b.y < a.y + a.h;
 
+export const sharedArea = (a: Rect, b: Rect): number =>
+  Math.max(0, Math.min(a.x + a.w, b.x + b.w) - Math.max(a.x, b.x)) *
+  Math.max(0, Math.min(a.y + a.h, b.y + b.h) - Math.max(a.y, b.y));
+
 export const rectAbout = ({x, y}: Point, w: number, h: number): Rect => ({
   x: x - w / 2,
   y: y - h / 2,

@@ -1,8 +1,7 @@
 import type {Booth, Hall, Rect} from '@companion/core';
 import meanBy from 'lodash/meanBy';
 import Supercluster from 'supercluster';
-import type {Point} from '../../../ui';
-import {topOf} from './areas';
+import {middleOf, type Point} from '../../../ui';
 
 /** Markers closer than this many screen points would cover each other. */
 const RADIUS = 58;
@@ -31,7 +30,7 @@ export function clusterBooths(booths: Booth[], hall: Hall, scale: number) {
     booths.map(booth => ({
       type: 'Feature',
       properties: {booth},
-      geometry: {type: 'Point', coordinates: onGlobe(topOf(booth))},
+      geometry: {type: 'Point', coordinates: onGlobe(middleOf(booth))},
     })),
   );
 
@@ -51,9 +50,9 @@ export function clusterBooths(booths: Booth[], hall: Hall, scale: number) {
               .getLeaves(properties.cluster_id, Infinity)
               .map(leaf => leaf.properties.booth)
           : [properties.booth];
-      const tops = members.map(topOf);
+      const middles = members.map(middleOf);
       return {
-        at: {x: meanBy(tops, 'x'), y: meanBy(tops, 'y')},
+        at: {x: meanBy(middles, 'x'), y: meanBy(middles, 'y')},
         booths: members,
       };
     });

@@ -1,6 +1,7 @@
 import type {Booth, Hall, Rect} from '@companion/core';
 import clamp from 'lodash/clamp';
 import {
+  confine,
   middleOf,
   pin,
   rectOf,
@@ -57,6 +58,19 @@ export const cameraOn = (
     middleOf(clear),
     clamp(scaleToFit(area, clear), limits.minScale, most),
   );
+
+/** Slides the floor up or down, to show more of it in place of the blank beyond its edge. */
+export function filling(camera: Camera, clear: Rect, limits: Limits): Camera {
+  const {y} = confine(
+    {...camera, y: camera.y - clear.y},
+    {
+      ...limits,
+      frame: {width: clear.w, height: clear.h},
+      slack: {x: 0, y: 0.1},
+    },
+  );
+  return {...camera, y: y + clear.y};
+}
 
 /** The part of the floor that is drawn, and the scale that it is drawn for. */
 export interface Sight {

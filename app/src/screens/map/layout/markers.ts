@@ -1,7 +1,19 @@
 import type {Booth, Rect} from '@companion/core';
+import minBy from 'lodash/minBy';
+import sumBy from 'lodash/sumBy';
 import {isBooth, type Amenity, type Spot} from '../../../../data/floor/spots';
 import {middleOf, type Point} from '../../../ui';
-import {closestTo, gapTo, rectAbout, topOf, withoutClashes} from './areas';
+import {
+  boundsOf,
+  closestTo,
+  gapTo,
+  overlap,
+  rectAbout,
+  sharedArea,
+  topOf,
+  widen,
+  withoutClashes,
+} from './areas';
 import type {Cluster} from './clusters';
 import type {Sight} from './framing';
 
@@ -10,6 +22,8 @@ const MOST_PLACES = 10;
 const REACH = 24;
 /** A place this wide on screen has room for its name. */
 const NAMED_FROM = 84;
+/** How far a marker reaches over its booth's edge, to show whose it is. */
+const LAP = 7;
 
 export type Marker = {key: string; at: Point} & (
   | {kind: 'here' | 'pin'; spot: Spot}
@@ -22,8 +36,8 @@ export type Marker = {key: string; at: Point} & (
 );
 
 export type MarkerOf<Kind> = Marker & {kind: Kind};
+export type BoothMarker = MarkerOf<'favourite' | 'queue' | 'card' | 'cluster'>;
 
-/** On a booth's edge, so that its code stays in view. */
 export const anchorOf = (spot: Spot): Point =>
   isBooth(spot) ? topOf(spot) : middleOf(spot);
 
@@ -35,11 +49,44 @@ function areaOf(marker: Marker, scale: number): Rect {
   return rectAbout(marker.at, width / scale, 24 / scale);
 }
 
+/** Up, down, right and left. */
+const SIDES = [
+  [0, -1],
+  [0, 1],
+  [1, 0],
+  [-1, 0],
+] as const;
+
+/** Moves a marker out into the aisle, where it hides no code and takes no neighbour's taps. */
+export function intoAisle(
+  marker: BoothMarker,
+  booths: Booth[],
+  scale: number,
+): Marker {
+  const own = marker.kind === 'cluster' ? marker.booths : [marker.spot];
+  const spot = boundsOf(own);
+  const {x, y} = middleOf(spot);
+  const {w, h} = areaOf(marker, scale);
+  const around = widen(spot, 2 * w);
+  const neighbours = booths.filter(
+    booth => !own.includes(booth) && overlap(booth, around),
+  );
+  const choices = SIDES.map(([across, down]) => ({
+    x: x + across * ((spot.w + w) / 2 - LAP / scale),
+    y: y + down * ((spot.h + h) / 2 - LAP / scale),
+  }));
+  const hidden = (at: Point) =>
+    sumBy(neighbours, booth =>
+      sharedArea(booth, widen(rectAbout(at, w, h), h / 2)),
+    );
+  return {...marker, at: minBy(choices, hidden)!};
+}
+
 export function clusterMarker(
   {at, booths}: Cluster,
   open: ReadonlySet<string>,
   favourite: ReadonlySet<string>,
-): Marker {
+): BoothMarker {
   const spot = booths[0]!;
   const key = spot.id;
   const queues = booths.filter(({id}) => open.has(id)).length;

@@ -8,6 +8,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useHardwareBack} from '../../../hooks/useHardwareBack';
 import {useSize} from '../../../hooks/useSize';
 import {space} from '../../../theme';
+import {useMapColors} from '../../../theme/map';
 import {Fill} from '../../../ui';
 import {Floor, type FloorHandle} from '../floor/Floor';
 import {MapSearch} from '../search/MapSearch';
@@ -49,7 +50,9 @@ export function VenueMap({halls, link}: Props) {
   useHardwareBack(useIsFocused() ? back : null);
 
   return (
-    <Fill onLayout={onLayout} style={styles.screen}>
+    <Fill
+      onLayout={onLayout}
+      style={[styles.screen, {backgroundColor: useMapColors().ground}]}>
       <Fill aria-hidden={overlay === 'search'}>
         {frame && top && (
           <Floor

@@ -7,7 +7,7 @@ export const PLACE_ICONS: Record<PlaceKind, IconName> = {
   toilet: 'human-male-female',
   food: 'silverware-fork-knife',
   'first-aid': 'medical-bag',
-  desk: 'information-variant',
+  desk: 'information',
   stage: 'microphone-variant',
   exit: 'exit-run',
   entrance: 'location-enter',

@@ -64,7 +64,7 @@ export function SheetHead({spot, journey}: {spot: Spot; journey: Journey}) {
         {journey.isGuiding && (
           <RoundButton
             icon="chevron-up"
-            label={name}
+            label={t('map.details')}
             onPress={journey.stepBack}
           />
         )}
