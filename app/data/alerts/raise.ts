@@ -5,7 +5,12 @@ import {buzz} from '../../src/device/buzz';
 import type {Alert} from '../../src/device/types';
 import {openLink} from '../../src/navigation/links';
 import {rootNavigation} from '../../src/navigation/routes';
-import {dismissToast, showToast, type Toast} from '../../src/ui/toasts';
+import {
+  dismissAllToasts,
+  dismissToast,
+  showToast,
+  type Toast,
+} from '../../src/ui/toasts';
 import type {AppThunk, RootState} from '../../store';
 import {selectLocale} from '../preferences/slice';
 import {queueApi} from '../queue/api';
@@ -109,6 +114,7 @@ export function takeDown(alertId: string) {
 }
 
 export function takeAllDown() {
-  dismissToasts(() => true);
+  toasts.clear();
+  dismissAllToasts();
   void alerts.cancelAll();
 }

@@ -144,6 +144,7 @@ export const stayCurrent = (): AppThunk<() => void> => (dispatch, getState) => {
   );
   const subscriptions = [
     () => foreground.remove(),
+    markSynced.cancel,
     listen({predicate: isUnansweredWrite, effect: poll}),
     onConnectivity(hasNetwork => {
       if (!hasNetwork) {

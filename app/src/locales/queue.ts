@@ -17,7 +17,7 @@ export const queue = defineTexts({
   },
   yourCard: {
     en: 'Your card, number {{number}}',
-    th: 'บัตรคิวของคุณ หมายเลข {{number}}',
+    th: 'บัตรของคุณ คิว {{number}}',
     ja: 'あなたの整理券、{{number}}番',
     'zh-Hans': '你的排队卡，{{number}}号',
     'zh-Hant': '你的排隊卡，{{number}}號',
@@ -86,7 +86,7 @@ export const queue = defineTexts({
     'zh-Hant': '前方人數',
   },
   aheadCount: {
-    en: '{{people}} ahead',
+    en: '{{people}}\u00A0ahead',
     th: 'อีก {{people}} คิว',
     ja: 'あと{{people}}人',
     'zh-Hans': '前面{{people}}人',

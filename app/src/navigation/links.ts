@@ -15,7 +15,10 @@ let held: string | null = null;
 
 /** In a browser, the navigator never calls `subscribe`. */
 function followInPreview(link: string) {
-  const state = getStateFromPath(link.replace(LINK_PREFIX, ''), linking.config);
+  const state = getStateFromPath(
+    link.replace(LINK_PREFIX, '/'),
+    linking.config,
+  );
   const action = state && getActionFromState(state, linking.config);
   if (action) {
     rootNavigation.dispatch(action);

@@ -10,6 +10,7 @@ import {Text} from './Text';
 interface Props {
   /** With a title comes a header, and outside the tabs a back button. */
   title?: string;
+  subtitle?: string;
   /** At the header's right. */
   action?: ReactNode;
   /** Pinned at the bottom. */
@@ -20,7 +21,14 @@ interface Props {
 }
 
 /** The frame of every screen. It does not scroll: put a `Scroll` or a `List` in it. */
-export function Screen({title, action, footer, bleed, children}: Props) {
+export function Screen({
+  title,
+  subtitle,
+  action,
+  footer,
+  bleed,
+  children,
+}: Props) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
@@ -44,6 +52,11 @@ export function Screen({title, action, footer, bleed, children}: Props) {
                 role="heading">
                 {title}
               </Text>
+              {subtitle ? (
+                <Text variant="caption" ink="quiet" maxFontSizeMultiplier={1.3}>
+                  {subtitle}
+                </Text>
+              ) : null}
             </Fill>
             {action}
           </Row>

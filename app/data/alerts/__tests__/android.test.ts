@@ -31,7 +31,7 @@ test('with the screens closed, the service follows the card and alerts until it 
   const {id, number} = await pocketWithCard(3);
   expect(notice()).toMatchObject({
     title: `Booth A-03 · #${number}`,
-    body: `Now serving ${number - 4} · 3 ahead`,
+    body: `Now serving ${number - 4} · 3\u00A0ahead`,
     data: {link: `conventioncompanion://card/${id}`},
   });
 

@@ -1,12 +1,11 @@
 import {isInLine} from '@companion/core';
-import {StyleSheet} from 'react-native';
 import {selectUserId} from '../../../data/account/slice';
 import {useCatchUp} from '../../../data/connection/hooks';
 import {useCards} from '../../../data/queue/hooks';
 import type {LiveCard} from '../../../data/queue/liveCards';
 import {useAppSelector} from '../../../store/hooks';
 import type {ScreenProps} from '../../navigation/routes';
-import {MissingScreen, Screen, Scroll, Text} from '../../ui';
+import {MissingScreen, Screen, Scroll} from '../../ui';
 import {VisitorScreen} from '../tickets/parts/VisitorScreen';
 import {CalledView} from './parts/CalledView';
 import {CardActions} from './parts/CardActions';
@@ -32,16 +31,7 @@ function CardDetail({card}: {card: LiveCard}) {
   return (
     <Screen
       title={boothName}
-      action={
-        <Text
-          variant="label"
-          ink="quiet"
-          numberOfLines={2}
-          maxFontSizeMultiplier={1}
-          style={styles.hall}>
-          {hallName}
-        </Text>
-      }
+      subtitle={hallName}
       footer={<CardActions card={card} />}>
       {/* Each new state starts from the top, wherever the last one was scrolled to. */}
       <Scroll key={card.status} source={useCatchUp()}>
@@ -65,5 +55,3 @@ export function QueueCardScreen({route}: ScreenProps<'QueueCard'>) {
     <MissingScreen loaded={loaded} source={source} />
   );
 }
-
-const styles = StyleSheet.create({hall: {maxWidth: '26%', textAlign: 'right'}});

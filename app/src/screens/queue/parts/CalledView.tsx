@@ -11,7 +11,8 @@ import {STATUS_LOOKS} from './statusLooks';
 import {useWalk} from './useWalk';
 
 /** The header, the top of the pass with its number, and the pinned button. */
-const AROUND_THE_QR = 388;
+const AROUND_THE_QR = 392;
+const ADDED_AT_DOUBLE_TEXT = 120;
 const [SMALLEST_QR, LARGEST_QR] = [140, 248];
 
 interface Props {
@@ -26,7 +27,7 @@ export function CalledView({card, calledAt}: Props) {
   const {top, bottom} = useSafeAreaInsets();
   const walk = useWalk(card.boothId);
   const deadline = callDeadline(calledAt);
-  const largeTextTakes = 48 * Math.max(0, fontScale - 1);
+  const largeTextTakes = ADDED_AT_DOUBLE_TEXT * clamp(fontScale - 1, 0, 1);
   const room = height - top - bottom - AROUND_THE_QR - largeTextTakes;
   useBrightScreen();
   return (

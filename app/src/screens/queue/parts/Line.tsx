@@ -1,6 +1,6 @@
 import times from 'lodash/times';
 import {StyleSheet, View} from 'react-native';
-import {radius, surface, useColors, type Tone} from '../../../theme';
+import {radius, space, surface, useColors, type Tone} from '../../../theme';
 import {Fill, Icon, Row, Text} from '../../../ui';
 
 const MOST_DRAWN = 7;
@@ -11,7 +11,7 @@ export function Line({ahead, tone}: {ahead: number; tone: Tone}) {
   const colors = useColors();
   const drawn = ahead > MOST_DRAWN ? DRAWN_IN_A_CROWD : ahead;
   return (
-    <Row gap="xs" aria-hidden>
+    <Row gap="xs" aria-hidden style={styles.line}>
       <Fill style={[styles.walked, {backgroundColor: colors[tone].outline}]} />
       <View style={[styles.end, {backgroundColor: colors[tone].fill}]}>
         <Icon name="paw" ink="onFill" />
@@ -34,6 +34,7 @@ export function Line({ahead, tone}: {ahead: number; tone: Tone}) {
 }
 
 const styles = StyleSheet.create({
+  line: {marginTop: space.xs},
   walked: {height: 4, borderRadius: radius.round},
   people: {flexDirection: 'row'},
   end: {
