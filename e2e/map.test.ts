@@ -87,7 +87,7 @@ describe('the demo event', () => {
     ).waitFor();
   });
 
-  test('a search result is two taps from a card', async () => {
+  test('a search result is two taps from a card, and the map is as it was left', async () => {
     const me = await show.attendee();
     const page = await show.phone('/map', {as: me});
     await searchMap(page, '青龙');
@@ -97,6 +97,11 @@ describe('the demo event', () => {
     expect(await me.myCards()).toMatchObject([
       {boothId: show.boothAt('A-02').id},
     ]);
+
+    await tap(page, 'Back');
+    await expectCentred(page, 'A-02', control(page, 'Market Hall'));
+    await tap(page, /^Your card, number/);
+    await page.waitForURL('/card/*');
   });
 
   test("search finds a Circle's second booth by its code, and places by the length of the walk", async () => {

@@ -51,6 +51,9 @@ test('dragging the booth sheet over 2,000 booths does not render the map', async
   expect(lowered.bottom).toBeCloseTo(844, -1);
   await drag(page, middleOf(lowered), {x: 0, y: -280});
   expect((await restingBox(sheetOf(page))).top).toBeCloseTo(raised.top, -1);
+  expect((await restingBox(control(page, 'Zoom out'))).bottom).toBeLessThan(
+    raised.top - 8,
+  );
   expect(await takeRenders()).toMatchObject({rendered: [], changed: []});
 });
 

@@ -20,6 +20,7 @@ const darkMap = {
   rim: dark.page,
   halo: '#8FB3FF4D',
   shadow: '0 2px 8px #00000066',
+  chipShadow: '0 1px 4px #00000080',
 };
 
 export type MapColors = typeof darkMap;
@@ -28,7 +29,7 @@ const lightMap: MapColors = {
   ground: '#D5D9E1',
   paper: '#DDE0E7',
   veil: '#F4F5F84D',
-  booth: '#FFFFFFB8',
+  booth: '#FFFFFFD9',
   boothEdge: '#7B8496',
   code: light.text,
   favourite: '#F7DE8B',
@@ -38,6 +39,7 @@ const lightMap: MapColors = {
   rim: light.card,
   halo: '#2F5FCC3D',
   shadow: '0 2px 8px #11182733',
+  chipShadow: '0 1px 4px #1118274D',
 };
 
 export const useMapColors = (): MapColors =>

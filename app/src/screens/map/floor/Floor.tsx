@@ -15,7 +15,7 @@ import {PanZoom, type Point, type Size} from '../../../ui';
 import {boundsOf, overlap} from '../layout/areas';
 import {limitsOf} from '../layout/framing';
 import {tapped} from '../layout/markers';
-import {strokesOf} from '../layout/strokes';
+import {lineOf, strokesOf} from '../layout/strokes';
 import type {Journey} from '../parts/useJourney';
 import {ZoomContext} from './Anchor';
 import {BoothShapes} from './BoothShapes';
@@ -70,20 +70,25 @@ export function Floor({hall, frame, clear, journey, onTapNothing, ref}: Props) {
   const zoom = useDerivedValue(() => camera.get().scale);
 
   const {scale} = sight;
-  const selectedId = journey.selected?.id;
-  const points = journey.walk?.legs[journey.step]?.points;
-  const route = useMemo(() => strokesOf(points ?? [], sight), [points, sight]);
+  const {selected, walk, step} = journey;
+  const selectedId = selected?.id;
+  const route = useMemo(
+    () =>
+      strokesOf(walk && selected ? lineOf(walk, step, selected) : [], sight),
+    [walk, step, selected, sight],
+  );
   const inSight = useMemo(
     () => booths.filter(booth => overlap(booth, sight.area)),
     [booths, sight],
   );
-  const labels = useLabels(booths, inSight, sight, limits.legible);
+  const labels = useLabels(booths, inSight, sight);
+  const showsCodes = labels.some(({kind}) => kind === 'code');
   const spare =
     MOST_VIEWS - labels.length - route.lines.length - route.arrows.length;
   const {markers, favouriteIds, cardIds} = useMarkers({
     hall,
     booths,
-    lettered: scale < limits.legible ? undefined : inSight,
+    lettered: showsCodes ? inSight : undefined,
     places,
     sight,
     journey,

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useMapColors} from '../../../theme/map';
 import type {Stroke} from '../layout/strokes';
 
-const THICKNESS = 8;
+const THICKNESS = 9;
 const ARROW = 5;
 
 interface Props {
@@ -56,5 +56,5 @@ export const RouteLine = memo(function Line({lines, arrows, scale}: Props) {
 
 const styles = StyleSheet.create({
   line: {position: 'absolute', borderRadius: THICKNESS / 2},
-  arrow: {position: 'absolute', borderTopWidth: 2, borderRightWidth: 2},
+  arrow: {position: 'absolute', borderTopWidth: 1.5, borderRightWidth: 1.5},
 });

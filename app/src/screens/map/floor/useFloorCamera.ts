@@ -13,9 +13,16 @@ import {boundsOf, rectAbout} from '../layout/areas';
 import {cameraOn, filling, sightOf, type HallLimits} from '../layout/framing';
 import type {Journey} from '../parts/useJourney';
 
-/** Leaves room for the markers at the ends of what is shown. */
-const padded = (clear: Rect) =>
-  rectAbout(middleOf(clear), clear.w * 0.62, clear.h * 0.66);
+/** In screen points: the round buttons' height, and the room for a marker beside what is shown. */
+const BUTTONS = 100;
+const MARGIN = {marker: 48, door: 84};
+
+const padded = (clear: Rect, side = MARGIN.marker) =>
+  rectAbout(
+    middleOf(clear),
+    clear.w - 2 * side,
+    Math.max(clear.h - 2 * MARGIN.marker, clear.h / 2),
+  );
 
 function cameraFor(
   {aim, selected, walk, step}: Journey,
@@ -23,18 +30,18 @@ function cameraFor(
   clear: Rect,
   limits: HallLimits,
 ): Camera {
-  const goal = selected?.hall === hall.code ? [selected] : [];
   const leg = walk?.legs[step];
   if (aim.on === 'spot') {
     return cameraOn(aim.spot, clear, limits, aim.scale);
   }
-  return aim.on === 'step' && leg
-    ? filling(
-        cameraOn(boundsOf([...leg.points, ...goal]), padded(clear), limits),
-        clear,
-        limits,
-      )
-    : cameraOn(rectOf(hall), clear, limits);
+  if (aim.on !== 'step' || !leg) {
+    return cameraOn(rectOf(hall), clear, limits);
+  }
+  const goal = selected?.hall === hall.code ? [selected] : [];
+  const room = {...clear, h: Math.max(clear.h - BUTTONS, clear.h / 2)};
+  const side = walk.legs.length > 1 ? MARGIN.door : MARGIN.marker;
+  const area = boundsOf([...leg.points, ...goal]);
+  return filling(cameraOn(area, padded(room, side), limits), room, limits);
 }
 
 interface Options {

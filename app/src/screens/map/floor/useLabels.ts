@@ -5,7 +5,6 @@ import {selectCirclesAt} from '../../../../data/catalogue/slice';
 import {useAppStore} from '../../../../store/hooks';
 import {useText} from '../../../hooks/useText';
 import {middleOf} from '../../../ui';
-import {gapTo} from '../layout/areas';
 import type {Sight} from '../layout/framing';
 import {boothLabels, rowLabels, rowsOf} from '../layout/labels';
 
@@ -18,7 +17,6 @@ export function useLabels(
   booths: Booth[],
   inSight: Booth[],
   {area, scale}: Sight,
-  legible: number,
 ) {
   const {nameOf} = useText();
   const store = useAppStore();
@@ -27,9 +25,7 @@ export function useLabels(
     const nameAt = ({id}: Booth) =>
       selectCirclesAt(store.getState(), id).map(nameOf).join(' / ');
     const labels = [
-      ...(scale < legible ? rowLabels(rows, scale) : []).filter(
-        ({at}) => !gapTo(area, at),
-      ),
+      ...rowLabels(rows, area, scale),
       ...inSight
         .filter(({w, h}) => Math.min(w, h) * scale > TINY)
         .flatMap(booth => boothLabels(booth, scale, nameAt)),
@@ -41,5 +37,5 @@ export function useLabels(
       ).slice(0, MOST_LABELS),
     );
     return labels.filter(label => kept.has(label));
-  }, [rows, inSight, area, scale, legible, nameOf, store]);
+  }, [rows, inSight, area, scale, nameOf, store]);
 }

@@ -109,13 +109,16 @@ export function useMarkers({
     ...journeyMarkers(journey, hall),
   ];
   const amenities = placeMarkers(
-    places,
+    places.filter(({id}) => id !== selectedId),
     sight,
     own.filter(({kind}) => kind !== 'pin'),
   );
-  const grouped = clustersIn(
-    sight.area,
-    most - own.length - amenities.length,
-  ).map(cluster => settle(clusterMarker(cluster, open, favourite)));
+  // While a route is being followed, nothing else may cover it.
+  const clusters = journey.isGuiding
+    ? []
+    : clustersIn(sight.area, most - own.length - amenities.length);
+  const grouped = clusters.map(cluster =>
+    settle(clusterMarker(cluster, open, favourite)),
+  );
   return {markers: [...amenities, ...grouped, ...own], favouriteIds, cardIds};
 }

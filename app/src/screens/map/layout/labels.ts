@@ -1,15 +1,19 @@
 import type {Booth, Rect} from '@companion/core';
 import groupBy from 'lodash/groupBy';
+import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import {middleOf, type Point} from '../../../ui';
-import {boundsOf, rectAbout, withoutClashes} from './areas';
+import {boundsOf, gapTo, rectAbout, withoutClashes} from './areas';
 
 const SMALLEST_TYPE = 10;
 const LARGEST_TYPE = 15;
 const ROW_TYPE = 11;
+const ROW_REPEAT = 240;
 const NAME_TYPE = 11;
 const PADDING = 5;
+/** The share of its booth that a code takes when there is room to spare. */
+const AIRY = 0.76;
 /** A booth this large on screen has room for its Circle's name. */
 const ROOMY = {w: 76, h: 48};
 const ROW_OF_CODE = /^(.{1,3}?)[-\s]?\d+\D?$/u;
@@ -69,6 +73,7 @@ export function boothLabels(
     Math.min(
       LARGEST_TYPE,
       (width - PADDING) / widthOf(booth.code),
+      Math.max(SMALLEST_TYPE, (width * AIRY) / widthOf(booth.code)),
       across * scale - PADDING,
     ),
   );
@@ -104,32 +109,47 @@ export function boothLabels(
     : [code];
 }
 
-export type BoothRow = Rect & {name: string};
+export type BoothRow = Rect & {name: string; legible: number};
 
 /** Booths whose codes begin alike, where they stand in a line. */
 export const rowsOf = (booths: Booth[]): BoothRow[] =>
   Object.entries(groupBy(booths, ({code}) => ROW_OF_CODE.exec(code)?.[1] ?? ''))
     .filter(([name, members]) => /\D/.test(name) && members.length > 2)
-    .map(([name, members]) => ({name, ...boundsOf(members)}))
+    .map(([name, members]) => ({
+      name,
+      legible: legibleScale(members),
+      ...boundsOf(members),
+    }))
     .filter(({w, h}) => w > 3 * h || h > 3 * w);
 
-/** Each row's letter at its head, as on the signs that hang over the aisles. */
-export const rowLabels = (rows: BoothRow[], scale: number): Label[] =>
+function lettersAlong({name, x, y, w, h}: BoothRow, scale: number): Label[] {
+  const width = widthOf(name) * ROW_TYPE + 2 * PADDING;
+  const length = Math.max(w, h);
+  const count = Math.max(1, Math.floor((length * scale) / ROW_REPEAT));
+  return range(count).map(index => {
+    const along = index ? (length * index) / count : -width / 2 / scale;
+    return {
+      key: `${name} ${index}`,
+      kind: 'row',
+      text: name,
+      at: w > h ? {x: x + along, y: y + h / 2} : {x: x + w / 2, y: y + along},
+      size: ROW_TYPE,
+      width,
+    };
+  });
+}
+
+/** Until its codes can be read, a row has its letter at its head and now and then along it. */
+export const rowLabels = (
+  rows: BoothRow[],
+  area: Rect,
+  scale: number,
+): Label[] =>
   withoutClashes(
-    rows.map(({name, x, y, w, h}): Label => {
-      const width = widthOf(name) * ROW_TYPE + 2 * PADDING;
-      return {
-        key: name,
-        kind: 'row',
-        text: name,
-        at:
-          w > h
-            ? {x: x - width / 2 / scale, y: y + h / 2}
-            : {x: x + w / 2, y: y - ROW_TYPE / scale},
-        size: ROW_TYPE,
-        width,
-      };
-    }),
+    rows
+      .filter(row => scale < row.legible)
+      .flatMap(row => lettersAlong(row, scale))
+      .filter(({at}) => !gapTo(area, at)),
     ({at, width, size}) =>
       rectAbout(at, (width - PADDING) / scale, (size + 2) / scale),
   );

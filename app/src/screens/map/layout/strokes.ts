@@ -1,3 +1,5 @@
+import type {Rect, Walk} from '@companion/core';
+import clamp from 'lodash/clamp';
 import range from 'lodash/range';
 import type {Point} from '../../../ui';
 import {boundsOf, gapTo, overlap, widen} from './areas';
@@ -12,6 +14,19 @@ export interface Stroke {
   at: Point;
   angle: number;
   length: number;
+}
+
+/** One leg of a walk. The last goes on from the aisle to touch its goal. */
+export function lineOf(
+  {legs}: Walk,
+  step: number,
+  {x, y, w, h}: Rect,
+): Point[] {
+  const points = legs[step]?.points ?? [];
+  const end = step === legs.length - 1 ? points.at(-1) : undefined;
+  return end
+    ? [...points, {x: clamp(end.x, x, x + w), y: clamp(end.y, y, y + h)}]
+    : points;
 }
 
 /** A route's straight stretches, as far as a drag could uncover, and the arrows on those in sight. */

@@ -15,6 +15,7 @@ interface HallProps {
 function HallSelector({halls, shown, onHall}: HallProps) {
   const {t, local} = useText();
   const colors = useColors();
+  const {chipShadow} = useMapColors();
   return (
     <ScrollView
       horizontal
@@ -34,6 +35,7 @@ function HallSelector({halls, shown, onHall}: HallProps) {
             style={[
               styles.hall,
               surface(colors),
+              {boxShadow: chipShadow},
               hall === shown && {backgroundColor: colors.accent.fill},
             ]}>
             <Text

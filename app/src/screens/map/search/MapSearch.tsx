@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {useHall} from '../../../../data/catalogue/hooks';
 import {useCatchUp} from '../../../../data/connection/hooks';
-import {selectWalk} from '../../../../data/floor/slice';
+import {selectStart, selectWalk} from '../../../../data/floor/slice';
 import {
   isBooth,
   nearestFirst,
@@ -44,7 +44,9 @@ function ResultRow({spot, circle, onPick}: Result & Picker) {
   const describe = useWalkText();
   const hall = useHall(spot.hall);
   const walk = useAppSelector(state =>
-    isBooth(spot) ? null : selectWalk(state, spot.id),
+    isBooth(spot) || spot.id === selectStart(state)?.id
+      ? null
+      : selectWalk(state, spot.id),
   );
   return (
     <PictureRow

@@ -43,10 +43,10 @@ function withCircles(state: RootState, first: Result[], circles: Circle[]) {
   );
 }
 
-/** Latin matches from the start of a word. Other scripts do not mark their words. */
+/** Latin, or one Thai letter, must begin a word. The rest may be anywhere: those scripts do not mark their words. */
 function answers(name: string, wanted: string): boolean {
   const words = foldWords(name);
-  return /^\w/.test(wanted)
+  return /^\w|^[ก-๛]$/.test(wanted)
     ? words.some((_word, at) => words.slice(at).join('').startsWith(wanted))
     : wanted !== '' && words.join('').includes(wanted);
 }
