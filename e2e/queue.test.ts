@@ -108,7 +108,8 @@ test('a visitor sees a queue run short, fill and close, without touching the pho
     guest.joinQueue({id: show.boothAt('K-08').id}),
   ]);
   await seesFigure(page, 'In line', 1);
-  expect(await control(page, 'This queue is full').isDisabled()).toBe(true);
+  await sees(page, 'This queue is full');
+  expect(await control(page, 'Get Queue Card').count()).toBe(0);
 
   await staff.configureQueue({id, body: {open: false}});
   await sees(page, 'Queue closed');

@@ -26,7 +26,7 @@ const askProvider = (path, form) =>
 
 /** Someone with a ticket and a card signs in through the provider, and is left on Tickets. */
 async function signedIn() {
-  const {me, card, path} = await queueUp(show, 4);
+  const {me, card, path, next} = await queueUp(show, 4);
   const ticket = await show.ticket({userId: me.id, subject: me.subject});
   const {page, signal} = await phoneWithSignal(show, '/tickets');
   await tap(page, 'Sign In');
@@ -44,7 +44,7 @@ async function signedIn() {
       stored.includes(trace),
     );
   };
-  return {me, card, path, ticket, page, signal, changeTokens, traces};
+  return {me, card, path, next, ticket, page, signal, changeTokens, traces};
 }
 
 test.each([
@@ -69,7 +69,7 @@ test.each([
 });
 
 test('when the refresh times out or meets a 503, the user is still signed in and the ticket shows', async () => {
-  const {page, ticket, changeTokens} = await signedIn();
+  const {page, ticket, next, changeTokens} = await signedIn();
   await changeTokens({expiresAt: 0});
   for (const answer of [() => {}, route => route.fulfill({status: 503})]) {
     await page.route('**/token', answer);
@@ -77,8 +77,11 @@ test('when the refresh times out or meets a 503, the user is still signed in and
     await sees(page, /^You're offline/);
     expect(await qrOnScreen(page)).toBe(ticket.code);
   }
+  await next(2);
+  await sees(page, 'Near');
 
   await page.route('**/token', route => route.continue());
+  await moveApp(page, 'visible');
   await seesNo(page, /^You're offline/);
   expect((await tokensOn(page)).expiresAt).toBeGreaterThan(Date.now());
 });

@@ -72,11 +72,11 @@ export const alerts = defineTexts({
     'zh-Hant': '此手機已封鎖通知',
   },
   deniedHint: {
-    en: 'Alerts show only while the app is open. Allow them in Settings.',
-    th: 'จะแจ้งเตือนได้เฉพาะตอนเปิดแอปอยู่ โปรดอนุญาตในการตั้งค่า',
-    ja: 'アプリを開いている間しか届きません。設定で許可してください。',
-    'zh-Hans': '仅在应用打开时提醒。请在设置中允许通知。',
-    'zh-Hant': '只有開啟 App 時才會提醒。請在設定中允許通知。',
+    en: 'Allow them in Settings.',
+    th: 'โปรดอนุญาตในการตั้งค่า',
+    ja: '設定で許可してください。',
+    'zh-Hans': '请在设置中允许通知。',
+    'zh-Hant': '請在設定中允許通知。',
   },
   allow: {
     en: 'Allow notifications',

@@ -6,6 +6,7 @@ import {
 } from '@companion/core';
 import {useText} from '../../../hooks/useText';
 import {StatTile, StatTiles} from '../../../ui';
+import {hasRoom} from './QueuePill';
 
 interface Props {
   queue: QueueState;
@@ -16,6 +17,7 @@ interface Props {
 export function Figures({queue, number}: Props) {
   const {t} = useText();
   const minutes = Math.ceil(waitMinutes(queue, number));
+  const getsTurn = number !== undefined || hasRoom(queue);
   return (
     <StatTiles>
       <StatTile label={t('queue.nowServing')} value={queue.nowServing || '–'} />
@@ -24,14 +26,17 @@ export function Figures({queue, number}: Props) {
       ) : (
         <StatTile label={t('queue.ahead')} value={peopleAhead(queue, number)} />
       )}
-      {minutes > 0 ? (
+      {getsTurn && minutes > 0 ? (
         <StatTile
           label={t('queue.wait')}
           value={minutes}
           unit={t('queue.minutesUnit')}
         />
       ) : (
-        <StatTile label={t('queue.wait')} value={t('queue.soon')} />
+        <StatTile
+          label={t('queue.wait')}
+          value={getsTurn ? t('queue.soon') : '–'}
+        />
       )}
     </StatTiles>
   );

@@ -3,12 +3,11 @@ import {StyleSheet} from 'react-native';
 import {askForAlerts} from '../../../../data/alerts/access';
 import {useJoinQueueMutation} from '../../../../data/queue/api';
 import {useCardAt, useQueue} from '../../../../data/queue/hooks';
-import type {Failure} from '../../../../store/failure';
 import {useAppDispatch} from '../../../../store/hooks';
 import {useAction} from '../../../hooks/useAction';
 import {useText} from '../../../hooks/useText';
 import {rootNavigation} from '../../../navigation/routes';
-import {Button, Row} from '../../../ui';
+import {Button, Row, Strip} from '../../../ui';
 
 const openCard = (cardId: string) =>
   rootNavigation.navigate('QueueCard', {cardId}, {pop: true});
@@ -25,7 +24,7 @@ function useJoin() {
       openCard(card.id);
       void dispatch(askForAlerts());
     },
-    remedy({reason, params: {cardId}}: Failure) {
+    remedy({reason, params: {cardId}}) {
       if (reason === 'too_many_cards') {
         return {label: t('queue.viewCards'), onPress: openTickets};
       }
@@ -41,17 +40,23 @@ export function JoinButton({boothId}: {boothId: string}) {
   const {t} = useText();
   const {run, busy} = useJoin();
   const queue = useQueue(boothId);
-  const held = useCardAt(boothId);
-  const card = busy ? undefined : held;
-  const noRoom = !held && !!queue && isFull(queue);
+  const card = useCardAt(boothId);
+  if (queue?.queueOpen && isFull(queue) && !card && !busy) {
+    return (
+      <Strip
+        tone="neutral"
+        icon="lock-outline"
+        text={t('failures.queue_full')}
+      />
+    );
+  }
   return queue?.queueOpen || card ? (
     <Row wrap gap="sm">
       {queue?.queueOpen && (
         <Button
-          kind={card || noRoom ? 'outlined' : 'filled'}
-          icon={card || noRoom ? undefined : 'ticket-outline'}
-          label={t(noRoom ? 'failures.queue_full' : 'queue.getCard')}
-          disabled={noRoom}
+          kind={card ? 'outlined' : 'filled'}
+          icon={card ? undefined : 'ticket-outline'}
+          label={t('queue.getCard')}
           busy={busy}
           onPress={() => run({id: boothId})}
           style={styles.button}

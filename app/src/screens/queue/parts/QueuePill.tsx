@@ -4,7 +4,7 @@ import {useText} from '../../../hooks/useText';
 import {Pill} from '../../../ui';
 import {STATUS_LOOKS} from './statusLooks';
 
-const hasRoom = (queue: QueueState) => queue.queueOpen && !isFull(queue);
+export const hasRoom = (queue: QueueState) => queue.queueOpen && !isFull(queue);
 
 export function OpenPill({queue}: {queue: QueueState}) {
   const {t} = useText();
