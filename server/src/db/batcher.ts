@@ -2,7 +2,7 @@ import {setImmediate as nextTurn} from 'node:timers/promises';
 import {transact, type Backend, type Work} from './transact';
 
 const MAX_BATCH = 500;
-const ANSWERS_A_TURN = 6;
+const ANSWERS_A_TURN = 8;
 
 interface Waiting<Item, Result> {
   item: Item;

@@ -1,4 +1,11 @@
-import {PostgresDialect, sql} from 'kysely';
+import {
+  OperatorNode,
+  PostgresDialect,
+  PostgresQueryCompiler,
+  PrimitiveValueListNode,
+  sql,
+  type BinaryOperationNode,
+} from 'kysely';
 import {noop} from 'lodash-es';
 import pg from 'pg';
 import {errorCode, type Engine} from './engine';
@@ -10,6 +17,31 @@ const OUTAGE_CODE = /^(E(?!RR_)[A-Z_]+|08...|53...|57P..)$/;
 /** The driver gives these no code. */
 const OUTAGE_MESSAGE =
   /Connection terminated|not queryable|timeout exceeded when trying to connect/;
+
+/** Sends the list of an `in` as one array, which both ends handle faster than a parameter for each value. */
+class ArrayCompiler extends PostgresQueryCompiler {
+  protected override visitBinaryOperation(node: BinaryOperationNode) {
+    const {leftOperand, operator, rightOperand} = node;
+    if (
+      OperatorNode.is(operator) &&
+      operator.operator === 'in' &&
+      PrimitiveValueListNode.is(rightOperand)
+    ) {
+      this.visitNode(leftOperand);
+      this.append(' = any(');
+      this.appendValue(rightOperand.values);
+      this.append(')');
+    } else {
+      super.visitBinaryOperation(node);
+    }
+  }
+}
+
+class ArrayDialect extends PostgresDialect {
+  override createQueryCompiler() {
+    return new ArrayCompiler();
+  }
+}
 
 export function postgresEngine(connectionString: string): Engine {
   const types = new pg.TypeOverrides();
@@ -34,7 +66,7 @@ export function postgresEngine(connectionString: string): Engine {
   }
 
   return {
-    dialect: new PostgresDialect({pool: createPool(10)}),
+    dialect: new ArrayDialect({pool: createPool(10)}),
     // The weaker lock lets others insert rows that refer to a locked one.
     lock: query => query.forNoKeyUpdate(),
     isRemote: true,

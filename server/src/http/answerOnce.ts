@@ -7,7 +7,7 @@ import type {Work} from '../db/transact';
 export interface Call {
   subject: string;
   key: string | undefined;
-  /** A digest of the request, to tell a retry from a key used again for something else. */
+  /** The request in short, to tell a retry from a key used again for something else. */
   fingerprint: string;
 }
 

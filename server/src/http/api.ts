@@ -9,7 +9,7 @@ import {
 } from '@companion/core';
 import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
 import {sql} from 'kysely';
-import {pick} from 'lodash-es';
+import {isEmpty, pick} from 'lodash-es';
 import {requireUser} from '../account/users';
 import type {AccountService} from '../auth/accountService';
 import type {Row} from '../db/tables';
@@ -59,12 +59,14 @@ export function callOf({
       detail: `Idempotency-Key is over ${MAX_KEY_LENGTH} characters`,
     });
   }
+  // A body may hold someone's code, so only its digest is kept.
+  const digest = isEmpty(body)
+    ? ''
+    : hash('sha1', JSON.stringify(body), 'base64');
   return {
     subject,
     key,
-    fingerprint: key
-      ? hash('sha1', JSON.stringify([method, url, body ?? {}]), 'base64')
-      : '',
+    fingerprint: `${method} ${url.split('?', 1)} ${digest}`,
   };
 }
 

@@ -133,7 +133,8 @@ const queueTables = (schema: Schema) => [
     .addColumn('lastJoinAt', 'bigint', startsAs(0))
     .addColumn('version', 'integer', startsAs(0)),
   dated(personal(withId(schema.createTable('queueCards'))))
-    .addColumn('boothId', 'text', refersTo('booths.id'))
+    // No reference to check on every join: whoever adds a card or removes a booth holds its queue's lock.
+    .addColumn('boothId', 'text', required)
     .addColumn('number', 'integer', required)
     .addColumn('code', 'text', unique)
     .addColumn('status', 'text', required)
