@@ -64,7 +64,7 @@ test("in a pocket, alerts are system notifications in the user's language, and a
 
   await tapNotification(page);
   await moveApp(page, 'visible');
-  await sees(page, 'お呼び出し中');
+  await sees(page, 'あなたの番です');
   await expect
     .poll(async () => (await me.inbox()).slice(0, 2).map(item => item.readAt))
     .not.toContain(null);

@@ -9,7 +9,7 @@ test('acceptance check 1: after picking Japanese, everything is in Japanese', as
   await tap(page, '日本語');
   await sees(page, '年齢確認と同意');
   await tap(page, '18歳以上です');
-  await tap(page, 'プライバシー通知に同意します');
+  await tap(page, 'プライバシーポリシーに同意します');
   await tap(page, '続ける');
   await sees(page, 'オークション開催中');
 

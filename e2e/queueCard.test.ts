@@ -58,7 +58,7 @@ test('Cancel asks first, and a new card goes to the end of the line', async () =
 
   await tap(page, 'Cancel');
   await tap(page, 'Cancel card');
-  await sees(page, 'You left this queue');
+  await sees(page, 'You are no longer in this queue');
   await tap(page, 'Get Queue Card');
   await page.getByLabel(`Your number is ${card.number + 1}`).waitFor();
 });

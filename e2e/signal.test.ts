@@ -82,7 +82,7 @@ test('slow replies never turn a card or its queue back', async () => {
   await next(2);
   await seesFigure(page, 'Now serving', card.number - 2);
   await me.cancelCard({id: card.id});
-  await sees(page, 'You left this queue');
+  await sees(page, 'You are no longer in this queue');
 
   await Promise.all([
     page.waitForRequest('**/api/news'),
@@ -90,7 +90,7 @@ test('slow replies never turn a card or its queue back', async () => {
   ]);
   await signal.turn('cut');
   await sees(page, NOT_LIVE);
-  expect(await text(page, 'You left this queue').count()).toBe(1);
+  expect(await text(page, 'You are no longer in this queue').count()).toBe(1);
   await tap(page, 'Find another queue');
   await tap(page, /A-03/);
   await seesFigure(page, 'Now serving', card.number - 2);

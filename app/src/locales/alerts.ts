@@ -31,9 +31,9 @@ export const alerts = defineTexts({
   },
   news: {
     en: 'News',
-    th: 'ข่าว',
+    th: 'ข่าวสาร',
     ja: 'ニュース',
-    'zh-Hans': '新闻',
+    'zh-Hans': '最新消息',
     'zh-Hant': '最新消息',
   },
   open: {
@@ -118,7 +118,7 @@ export const alerts = defineTexts({
     th: 'เมื่อออกจากแอป iPhone จะเตือนได้ตามเวลาโดยประมาณเท่านั้น โปรดกลับมาดูเป็นระยะ',
     ja: 'アプリを閉じている間、iPhoneは予想時刻でのお知らせのみです。ときどき開いてご確認ください。',
     'zh-Hans': '离开应用后，iPhone 只能按预计时间提醒你。请不时回来查看。',
-    'zh-Hant': '離開 App 後，iPhone 只能依預估時間提醒你。請不時回來查看。',
+    'zh-Hant': '離開應用程式後，iPhone 只能依預估時間提醒你。請不時回來查看。',
   },
   none: {
     en: 'Keep this page open to be alerted.',

@@ -31,7 +31,7 @@ export const card = defineTexts({
   },
   setOffIn: {
     en: 'Set off in about {{minutes}} min',
-    th: 'ออกเดินในอีกราว {{minutes}} นาที',
+    th: 'เริ่มเดินไปในอีกราว {{minutes}} นาที',
     ja: '約{{minutes}}分後に出発しましょう',
     'zh-Hans': '约{{minutes}}分钟后出发',
     'zh-Hant': '約{{minutes}}分鐘後出發',
@@ -52,7 +52,7 @@ export const card = defineTexts({
   },
   walk: {
     en: '{{minutes}} min walk from {{start}}',
-    th: 'เดิน {{minutes}} นาทีจาก{{start}}',
+    th: 'เดิน {{minutes}} นาทีจาก {{start}}',
     ja: '{{start}}から徒歩{{minutes}}分',
     'zh-Hans': '从{{start}}步行{{minutes}}分钟',
     'zh-Hant': '從{{start}}步行{{minutes}}分鐘',
@@ -60,7 +60,7 @@ export const card = defineTexts({
   showBy: {
     en: 'Show this at the booth by {{time}}',
     th: 'แสดงที่บูทก่อน {{time}} น.',
-    ja: '{{time}}までにブースでご提示を',
+    ja: '{{time}}までにブースでご提示ください',
     'zh-Hans': '请在{{time}}前到摊位出示',
     'zh-Hant': '請在{{time}}前到攤位出示',
   },
@@ -79,9 +79,9 @@ export const card = defineTexts({
     'zh-Hant': '祝你逛展愉快。',
   },
   cancelled: {
-    en: 'You left this queue',
-    th: 'คุณออกจากคิวนี้แล้ว',
-    ja: '整理券を取り消しました',
+    en: 'You are no longer in this queue',
+    th: 'คุณไม่ได้อยู่ในคิวนี้แล้ว',
+    ja: 'この整理券は取り消し済みです',
     'zh-Hans': '你已退出排队',
     'zh-Hant': '你已退出排隊',
   },
@@ -108,7 +108,7 @@ export const card = defineTexts({
   },
   day_ended: {
     en: 'This booth has finished for the day',
-    th: 'บูทนี้ปิดทำการของวันแล้ว',
+    th: 'บูทนี้ปิดแล้วสำหรับวันนี้',
     ja: 'このブースは当日の受付を終えました',
     'zh-Hans': '此摊位当天已收摊',
     'zh-Hant': '此攤位當天已收攤',
@@ -138,8 +138,8 @@ export const card = defineTexts({
     en: 'Find another queue',
     th: 'หาคิวอื่น',
     ja: 'ほかの整理券を探す',
-    'zh-Hans': '看看其他排队',
-    'zh-Hant': '看看其他排隊',
+    'zh-Hans': '看看其他可排队的社团',
+    'zh-Hant': '看看其他可排隊的社團',
   },
   cancelTitle: {
     en: 'Give up number {{number}}?',
@@ -173,8 +173,8 @@ export const card = defineTexts({
     en: "You're in the queue",
     th: 'คุณอยู่ในคิวแล้ว',
     ja: '順番待ち中です',
-    'zh-Hans': '正在排队中',
-    'zh-Hant': '正在排隊中',
+    'zh-Hans': '正在排队',
+    'zh-Hant': '正在排隊',
   },
   near: {
     en: 'Almost your turn',
@@ -186,7 +186,7 @@ export const card = defineTexts({
   called: {
     en: 'Your turn now',
     th: 'ถึงคิวคุณแล้ว',
-    ja: 'お呼び出し中',
+    ja: 'あなたの番です',
     'zh-Hans': '现在轮到你',
     'zh-Hant': '現在輪到你',
   },

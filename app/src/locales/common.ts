@@ -85,6 +85,13 @@ export const common = defineTexts({
     'zh-Hans': '工作人员扫码',
     'zh-Hant': '工作人員掃碼',
   },
+  scan: {
+    en: 'Scan',
+    th: 'สแกน',
+    ja: 'スキャン',
+    'zh-Hans': '扫码',
+    'zh-Hant': '掃碼',
+  },
   back: {
     en: 'Back',
     th: 'ย้อนกลับ',

@@ -58,7 +58,7 @@ export const consoleControls = defineTexts({
     'zh-Hant': '最近過號',
   },
   served: {
-    en: '#{{number}} is served',
+    en: '#{{number}} has been served',
     th: 'ให้บริการหมายเลข {{number}} แล้ว',
     ja: '{{number}}番を対応済みにしました',
     'zh-Hans': '已接待{{number}}号',
@@ -123,14 +123,14 @@ export const consoleControls = defineTexts({
   end: {
     en: 'End Queue',
     th: 'จบคิว',
-    ja: '整理券を終了',
+    ja: '受付を終了',
     'zh-Hans': '结束排队',
     'zh-Hant': '結束排隊',
   },
   endQuestion: {
     en: 'End this queue?',
     th: 'จบคิวนี้ใช่ไหม',
-    ja: '整理券を終了しますか？',
+    ja: '受付を終了しますか？',
     'zh-Hans': '要结束排队吗？',
     'zh-Hant': '要結束排隊嗎？',
   },
@@ -156,7 +156,7 @@ export const consoleControls = defineTexts({
     th: 'สินค้าหมด',
     ja: '完売',
     'zh-Hans': '已售罄',
-    'zh-Hant': '已完售',
+    'zh-Hant': '已售完',
   },
   day_ended: {
     en: 'End of the day',

@@ -4,7 +4,7 @@ export const privacy = defineTexts({
   notice: {
     en: 'Privacy notice',
     th: 'ประกาศความเป็นส่วนตัว',
-    ja: 'プライバシー通知',
+    ja: 'プライバシーポリシー',
     'zh-Hans': '隐私声明',
     'zh-Hant': '隱私權聲明',
   },
@@ -32,7 +32,7 @@ export const privacy = defineTexts({
   kept: {
     en: 'You can browse without an account. Once you sign in, the organiser keeps your account ID, name, picture, email, settings, phone system, tickets, queue cards, favourites, stamps, prizes, bids and notifications. The app never tracks your location.',
     th: 'คุณดูข้อมูลงานได้โดยไม่ต้องมีบัญชี เมื่อเข้าสู่ระบบ ผู้จัดงานจะเก็บรหัสบัญชี ชื่อ รูป อีเมล การตั้งค่า ระบบของโทรศัพท์ บัตรเข้างาน บัตรคิว รายการโปรด แสตมป์ รางวัล การประมูล และการแจ้งเตือนของคุณ แอปไม่ติดตามตำแหน่งของคุณ',
-    ja: '閲覧にアカウントは不要です。サインインすると、主催者はアカウントID、名前、画像、メールアドレス、設定、端末のOS、チケット、整理券、お気に入り、スタンプ、景品、入札、通知を保存します。位置情報は追跡しません。',
+    ja: '閲覧にアカウントは不要です。サインインすると、主催者はアカウントID、名前、画像、メールアドレス、設定、端末のOS、入場券、整理券、お気に入り、スタンプ、景品、入札、通知を保存します。位置情報は追跡しません。',
     'zh-Hans':
       '浏览无需账号。登录后，主办方会保存你的账号ID、名称、头像、邮箱、设置、手机系统、门票、排队卡、收藏、印章、奖品、出价和通知。本应用不会追踪你的位置。',
     'zh-Hant':

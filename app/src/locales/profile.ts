@@ -81,7 +81,7 @@ export const profile = defineTexts({
   signOutWarning: {
     en: 'Your ticket and queue cards leave this phone until you sign in again, which needs a connection.',
     th: 'บัตรเข้างานและบัตรคิวจะหายไปจากโทรศัพท์เครื่องนี้จนกว่าคุณจะเข้าสู่ระบบอีกครั้ง ซึ่งต้องใช้อินเทอร์เน็ต',
-    ja: '再度サインインするまで、この端末でチケットと整理券を表示できなくなります。サインインには通信が必要です。',
+    ja: '再度サインインするまで、この端末で入場券と整理券を表示できなくなります。サインインには通信が必要です。',
     'zh-Hans': '门票和排队卡将从此手机移除，需联网重新登录后才能查看。',
     'zh-Hant': '門票和排隊卡將從此手機移除，需連線重新登入後才能查看。',
   },
@@ -95,7 +95,7 @@ export const profile = defineTexts({
   deleteWarning: {
     en: 'This cannot be undone. Your queue cards are cancelled, your ticket is unlinked, and your favourites, stamps and prizes are erased. Bids stay, without your name.',
     th: 'การลบย้อนกลับไม่ได้ บัตรคิวจะถูกยกเลิก บัตรเข้างานจะไม่ผูกกับบัญชีอีก และรายการโปรด แสตมป์ และรางวัลจะถูกลบ ราคาที่เสนอไว้จะคงอยู่โดยไม่ระบุตัวคุณ',
-    ja: 'この操作は取り消せません。整理券は取り消され、チケットの連携は解除され、お気に入り・スタンプ・景品は消去されます。入札は匿名で残ります。',
+    ja: 'この操作は取り消せません。整理券は取り消され、入場券の連携は解除され、お気に入り・スタンプ・景品は消去されます。入札は匿名で残ります。',
     'zh-Hans':
       '此操作无法撤销。排队卡将被取消，门票将解除关联，收藏、印章和奖品将被清除。出价将匿名保留。',
     'zh-Hant':

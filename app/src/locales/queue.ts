@@ -40,8 +40,8 @@ export const queue = defineTexts({
     en: 'Queue closed',
     th: 'ปิดรับคิว',
     ja: '受付停止中',
-    'zh-Hans': '排队已关闭',
-    'zh-Hant': '排隊已關閉',
+    'zh-Hans': '已停止取号',
+    'zh-Hant': '已停止取號',
   },
   full: {
     en: 'Queue full',
@@ -187,8 +187,8 @@ export const queue = defineTexts({
     en: 'View your cards',
     th: 'ดูบัตรคิวของคุณ',
     ja: '整理券の一覧を見る',
-    'zh-Hans': '查看我的排队卡',
-    'zh-Hant': '查看我的排隊卡',
+    'zh-Hans': '查看你的排队卡',
+    'zh-Hant': '查看你的排隊卡',
   },
   comeBy: {
     en: 'Be there by {{time}}',

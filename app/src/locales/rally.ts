@@ -12,15 +12,8 @@ export const rally = defineTexts({
     en: 'Scan the QR at each checkpoint to unlock prizes.',
     th: 'สแกน QR ที่จุดเช็กพอยต์แต่ละจุดเพื่อปลดล็อกรางวัล',
     ja: '各チェックポイントのQRコードを読み取って、景品を手に入れましょう。',
-    'zh-Hans': '扫描各打卡点的二维码，解锁奖品。',
+    'zh-Hans': '扫描各集章点的二维码，解锁奖品。',
     'zh-Hant': '掃描各集章點的 QR 碼，解鎖獎品。',
-  },
-  scan: {
-    en: 'Scan',
-    th: 'สแกน',
-    ja: 'スキャン',
-    'zh-Hans': '扫码',
-    'zh-Hant': '掃碼',
   },
   collected: {
     en: 'Collected',
@@ -155,7 +148,7 @@ export const rally = defineTexts({
     en: 'The rally has no checkpoints yet',
     th: 'แรลลี่ยังไม่มีจุดเช็กพอยต์',
     ja: 'チェックポイントはまだありません',
-    'zh-Hans': '暂无打卡点',
+    'zh-Hans': '暂无集章点',
     'zh-Hant': '尚無集章點',
   },
 });

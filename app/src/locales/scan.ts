@@ -78,13 +78,6 @@ export const scan = defineTexts({
     'zh-Hans': '使用时间 {{time}}',
     'zh-Hant': '使用時間 {{time}}',
   },
-  ticket: {
-    en: 'Entry ticket',
-    th: 'บัตรเข้างาน',
-    ja: '入場券',
-    'zh-Hans': '门票',
-    'zh-Hant': '門票',
-  },
   prize: {
     en: 'Prize',
     th: 'รางวัล',

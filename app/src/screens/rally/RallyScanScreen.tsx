@@ -53,7 +53,7 @@ export function RallyScanScreen({navigation}: ScreenProps<'RallyScan'>) {
   }, [failure, explain]);
 
   return (
-    <Screen title={t('rally.scan')}>
+    <Screen title={t('common.scan')}>
       <Scroll>
         <Viewfinder paused={busy} onCode={code => run({body: {code}})} />
         {failure ? (

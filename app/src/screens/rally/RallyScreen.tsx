@@ -34,7 +34,7 @@ export function RallyScreen({navigation}: ScreenProps<'Rally'>) {
       title={t('common.rally')}
       footer={
         total > 0 && (
-          <Button icon="qrcode-scan" label={t('rally.scan')} onPress={scan} />
+          <Button icon="qrcode-scan" label={t('common.scan')} onPress={scan} />
         )
       }>
       <Scroll source={source}>

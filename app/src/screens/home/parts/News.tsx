@@ -5,6 +5,7 @@ import {useAppSelector} from '../../../../store/hooks';
 import {useText} from '../../../hooks/useText';
 import {space} from '../../../theme';
 import {Button, Card, Divider, Pill, Row, Text} from '../../../ui';
+import {CATEGORY_LOOKS} from '../../inbox/parts/categoryLooks';
 
 const LATEST = 3;
 
@@ -15,15 +16,14 @@ export function News() {
   return (
     news && (
       <>
-        <Divider label={t('home.news')} />
+        <Divider label={t('alerts.news')} />
         {news.slice(0, limit).map(({id, category, title, body, createdAt}) => (
           <Card key={id} accessible style={styles.item}>
             <Row wrap gap="sm">
               {category === 'important' && (
                 <Pill
-                  tone="urgent"
-                  icon="alert-outline"
-                  label={t('home.important')}
+                  {...CATEGORY_LOOKS.important}
+                  label={t('alerts.important')}
                 />
               )}
               <Text variant="caption" ink="quiet">

@@ -13,7 +13,7 @@ export function ScanButton({boothId}: {boothId: string}) {
       style={styles.button}>
       <Icon name="qrcode-scan" size={32} />
       <Text variant="label" centred maxFontSizeMultiplier={1.3}>
-        {t('console.scan')}
+        {t('common.scan')}
       </Text>
     </Card>
   );

@@ -18,7 +18,7 @@ export function useVerdictWords(verdict: Verdict) {
     not_yours: t('scan.notYoursHint'),
   }[result];
   const subject = compact([
-    verdict.kind === 'ticket' && t('scan.ticket'),
+    verdict.kind === 'ticket' && t('tickets.entry'),
     ticketType,
     number && t('console.card', {number}),
     boothCode,
