@@ -181,3 +181,15 @@ test('a leader who is offline as time runs out is not told that they won', async
   await sees(page, 'Closed');
   expect(await text(page, WON).count()).toBe(0);
 });
+
+test('being outbid on the lot in view is told briefly, and counts as read', async () => {
+  const {id, user, page} = await openLot();
+  await user.placeBid({id, body: {amount: '1000'}});
+  await sees(page, LEADING);
+  await (await show.attendee()).placeBid({id, body: {amount: '1100'}});
+  await sees(page, 'You have been outbid');
+  expect(await control(page, 'Open').count()).toBe(0);
+  await expect
+    .poll(async () => (await user.inbox()).find(item => item.targetId === id))
+    .toMatchObject({readAt: expect.any(String)});
+});

@@ -69,6 +69,27 @@ test('the chips narrow the list to favourites, open queues and a tag', async () 
   await sees(page, 'No Circles match');
 });
 
+test('Queue open leaves out a queue that is full', async () => {
+  const {name, boothIds} = show.circleAt('A-01');
+  const staff = await show.staff({boothIds});
+  const page = await show.phone('/circles');
+  await tap(page, 'Queue open');
+  await expect.poll(() => listed(page)).toContain(name);
+  await staff.configureQueue({id: boothIds[0], body: {lastNumber: 19}});
+  await expect.poll(() => listed(page)).not.toContain(name);
+});
+
+test('signing out lifts Favourites only', async () => {
+  const page = await show.phone('/circles', {as: await show.attendee()});
+  await tap(page, 'Favourites only');
+  await sees(page, 'No Circles match');
+  await tap(page, 'Profile');
+  await tap(page, 'Sign Out');
+  await tap(page.getByRole('dialog'), 'Sign Out');
+  await tap(page, 'Circles');
+  await expect.poll(() => listed(page)).toContain(show.circleAt('A-01').name);
+});
+
 test('a favourite shows before the server answers, and rolls back if the call fails', async () => {
   const attendee = await show.attendee();
   const circle = show.circleAt('A-01');

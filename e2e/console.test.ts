@@ -102,6 +102,17 @@ test('late guests are served by number, in Thai or full-width digits too', async
   expect(await show.scansBy(line.staff)).toHaveLength(3);
 });
 
+test('Try again is withdrawn once the number is changed, since it would serve the old one', async () => {
+  const {page} = await atConsole(2, 2);
+  await page.route('**/queue/serve', route => route.abort());
+  await tap(page, 'Serve by number');
+  await page.getByLabel('Card number').fill('1');
+  await tap(page.getByRole('dialog'), 'Serve');
+  await control(page, 'Try again').waitFor();
+  await page.getByLabel('Card number').fill('2');
+  await control(page, 'Try again').waitFor({state: 'hidden'});
+});
+
 test('closing and a last number each turn newcomers away, until undone', async () => {
   const {line, page} = await atConsole(3);
   const newcomer = await show.attendee();

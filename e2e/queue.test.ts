@@ -127,3 +127,14 @@ test('a fourth card is refused, with a way to the three', async () => {
   await tap(page, 'View your cards');
   await expect.poll(() => control(page, /Your card, number/).count()).toBe(3);
 });
+
+test("a refusal's offer of the card goes once the card is opened another way", async () => {
+  const me = await show.attendee();
+  await me.joinQueue({id: show.boothAt('A-03').id});
+  const page = await show.phone(circlePath('A-03'), {as: me});
+  await tap(page, 'Get Queue Card');
+  await sees(page, 'You already have a card here');
+  await tap(page, /^Your card, number/);
+  await page.waitForURL('/card/*');
+  await page.getByRole('alert').waitFor({state: 'hidden', timeout: 10_000});
+});

@@ -114,3 +114,12 @@ test('the last prize going to someone else refuses the claim, and shows it out o
   await tierSays(page, 'Badge', 'Out of stock');
   expect(await control(page, 'Claim prize').count()).toBe(0);
 });
+
+test('a redeem QR whose owner is signed out asks for sign-in, then shows', async () => {
+  const user = await collector('arch', 'food');
+  const {prizeId} = await user.claimPrize({id: idFor('prizes', 'stickers')});
+  const page = await show.phone(`/prize/${prizeId}`);
+  await tap(page, 'Sign In');
+  await signInAs(page, user.name);
+  await page.getByRole('img', {name: 'Redeem QR'}).waitFor();
+});

@@ -79,7 +79,7 @@ test('without a ticket the tab says so, and still lists present and earlier card
 test('a visitor who follows a link to a card is asked to sign in', async () => {
   const {path} = await queueUp(show, 0);
   const page = await show.phone(path);
-  await sees(page, 'Sign in to see your entry ticket and queue cards.');
+  await sees(page, 'Sign in to see your entry ticket and queue cards');
   await tap(page, 'Sign In');
   await control(page, 'Continue with event account').waitFor();
 });

@@ -1,6 +1,6 @@
 import type {BodyOf, ParamsOf, ReplyOf, Route} from '@companion/core';
 import {createApi} from '@reduxjs/toolkit/query/react';
-import {baseQuery, type Call, type Timing} from './baseQuery';
+import {baseQuery, type Call} from './baseQuery';
 
 /** For replies that are fetched while a screen shows them. Each catch-up renews them all. */
 export const TAGS = ['Console', 'Gallery', 'Lots', 'Rally'] as const;
@@ -26,6 +26,3 @@ export const fromRoute = <R extends Route>(route: R) => ({
   query: (input: Argument<R>): Call => ({route, ...(input as object)}),
   transformResponse: (reply: ReplyOf<R>) => reply,
 });
-
-export const timingOf = ({meta}: {meta: {baseQueryMeta: unknown}}) =>
-  meta.baseQueryMeta as Timing;

@@ -13,7 +13,9 @@ import {
 import type {RootState} from '.';
 import {settings} from '../src/device/settings';
 import {clockCompared, sessionRefused} from './actions';
-import {failure, type Failure} from './failure';
+import {failure, FIRST_RETRYABLE_STATUS, type Failure} from './failure';
+import {readKnown} from './readKnown';
+import type {Timing} from './timing';
 import {accessToken} from './tokens';
 
 const TIMEOUT_MS = 15_000;
@@ -28,12 +30,6 @@ export interface Call {
   key?: string;
   /** The version that the phone holds. The reply is null if it is still current. */
   unlessVersion?: string;
-}
-
-/** On the phone's clock. */
-export interface Timing {
-  askedAt: number;
-  heardAt: number;
 }
 
 type Outcome = {data: unknown; error?: undefined} | {error: Failure};
@@ -88,13 +84,16 @@ async function exchange(
     return {data: null};
   }
   if (error) {
+    const unexplained =
+      Number(error.status) < FIRST_RETRYABLE_STATUS
+        ? 'refused'
+        : 'server_error';
     return {
-      error:
-        refusalSchema.safeParse(error.data).data ?? failure('server_error'),
+      error: refusalSchema.safeParse(error.data).data ?? failure(unexplained),
     };
   }
-  const reply = route.reply.safeParse(data);
-  return reply.success ? {data: reply.data} : {error: failure('server_error')};
+  const reply = readKnown(route.reply, data);
+  return reply ? {data: reply} : {error: failure('server_error')};
 }
 
 /** Undefined if the provider has given no verdict by the deadline. */

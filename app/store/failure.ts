@@ -1,8 +1,11 @@
 import {REASON_STATUS, type Reason, type RefusalBody} from '@companion/core';
 
+export const FIRST_RETRYABLE_STATUS = 429;
+
 /** Why a call gave no result: the server's refusal, or no verdict at all. */
 export interface Failure {
-  reason: Reason | 'offline' | 'timeout';
+  /** `refused` stands for a reason that is newer than this app. */
+  reason: Reason | 'refused' | 'offline' | 'timeout';
   params: RefusalBody['params'];
 }
 
@@ -18,4 +21,6 @@ export const toFailure = (error: unknown): Failure =>
 
 /** The same call may yet succeed. */
 export const isRetryable = ({reason}: Failure): boolean =>
-  reason === 'offline' || reason === 'timeout' || REASON_STATUS[reason] >= 429;
+  reason === 'offline' ||
+  reason === 'timeout' ||
+  (reason !== 'refused' && REASON_STATUS[reason] >= FIRST_RETRYABLE_STATUS);

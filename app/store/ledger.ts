@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import keyBy from 'lodash/keyBy';
-import type {Timing} from './baseQuery';
+import {wasOvertaken, type Timing} from './timing';
 
 /** Items by id, each with the time at which the phone heard of it. */
 export type Ledger<Item> = Record<string, {item: Item; heardAt: number}>;
@@ -25,7 +25,10 @@ export function createLedger<Item>(
   function replace(ledger: Ledger<Item>, items: Item[], timing: Timing) {
     const listed = keyBy(items, idOf);
     for (const [id, held] of Object.entries(ledger)) {
-      if (held.heardAt < timing.askedAt && !isEqual(held.item, listed[id])) {
+      if (
+        !wasOvertaken(timing, held.heardAt) &&
+        !isEqual(held.item, listed[id])
+      ) {
         delete ledger[id];
       }
     }

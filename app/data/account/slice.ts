@@ -3,7 +3,7 @@ import {createSlice, isAnyOf} from '@reduxjs/toolkit';
 import merge from 'lodash/merge';
 import type {RootState} from '../../store';
 import {signedOut} from '../../store/actions';
-import {timingOf} from '../../store/api';
+import {timingOf, wasOvertaken} from '../../store/timing';
 import {accountApi} from './api';
 
 interface Account {
@@ -49,10 +49,7 @@ export const accountSlice = createSlice({
       .addMatcher(
         isAnyOf(me.matchFulfilled, signIn.matchFulfilled),
         (state, action) => {
-          const {askedAt, heardAt} = timingOf(action);
-          const {changedAt = 0} = state;
-          const wasOvertaken = askedAt < changedAt && changedAt <= heardAt;
-          if (!wasOvertaken) {
+          if (!wasOvertaken(timingOf(action), state.changedAt)) {
             state.user = action.payload;
           }
         },

@@ -2,7 +2,7 @@ import type {OngoingNotice} from '../../src/device/types';
 import {formatMoment} from '../../src/locales/dates';
 import type {RootState} from '../../store';
 import {selectBooth} from '../catalogue/slice';
-import {selectStaleSince} from '../connection/slice';
+import {selectStaleSince, serverNow} from '../connection/slice';
 import {selectLocale} from '../preferences/slice';
 import type {LiveCard} from '../queue/liveCards';
 import {cardLink} from './targets';
@@ -28,7 +28,11 @@ export function noticeFor(
   ];
   const staleSince = selectStaleSince(state);
   if (staleSince !== null) {
-    const time = formatMoment(staleSince, selectLocale(state));
+    const time = formatMoment(
+      staleSince,
+      selectLocale(state),
+      serverNow(state),
+    );
     lines[0] = `${t('queue.asOf', {time})} · ${lines[0]}`;
   }
   return {

@@ -29,28 +29,31 @@ const LOOKS: Record<InboxItem['kind'], Pick<Toast, 'icon' | 'tone'>> = {
 
 interface Shown {
   toast: Toast;
-  link: string;
+  targetId: string | null;
 }
 
 const toasts = new Map<string, Shown>();
 
 /** Or about to be: a card that starts near is alerted before the reply to its join. */
-function isCardOnScreen(state: RootState, {kind, targetId}: InboxItem) {
+function isTargetOnScreen(state: RootState, {kind, targetId}: InboxItem) {
   const route = rootNavigation.isReady() && rootNavigation.getCurrentRoute();
-  const {cardId} = ((route && route.params) || {}) as {cardId?: string};
+  const {cardId, lotId} = ((route && route.params) || {}) as {
+    cardId?: string;
+    lotId?: string;
+  };
   const isJoining = Object.values(state.api.mutations).some(
     call =>
       call?.endpointName === queueApi.endpoints.joinQueue.name &&
       call.status === 'pending',
   );
-  return cardId === targetId || (kind === 'near' && isJoining);
+  return (cardId ?? lotId) === targetId || (kind === 'near' && isJoining);
 }
 
 function toastOf(state: RootState, item: InboxItem, alert: Alert): Toast {
   const t = selectTranslator(state);
   const headline = {...LOOKS[item.kind], title: alert.title};
-  // More would cover the number, and the card says the rest.
-  return isCardOnScreen(state, item)
+  // More would cover the card or the lot, which says the rest.
+  return isTargetOnScreen(state, item)
     ? headline
     : {
         ...headline,
@@ -87,7 +90,7 @@ export const raise =
     };
     if (inFront) {
       const toast = toastOf(state, item, alert);
-      toasts.set(alert.id, {toast, link: alert.link});
+      toasts.set(alert.id, {toast, targetId: item.targetId});
       showToast(toast);
       buzz('alert');
     } else {
@@ -106,7 +109,9 @@ function dismissToasts(chosen: (id: string, shown: Shown) => unknown) {
 
 /** For when the user has got there by another way. */
 export const dismissToastsTo = (target: string) =>
-  dismissToasts((_id, {toast, link}) => toast.action && link === target);
+  dismissToasts(
+    (_id, {toast, targetId}) => toast.action && targetId === target,
+  );
 
 export function takeDown(alertId: string) {
   dismissToasts(id => id === alertId);

@@ -2,8 +2,8 @@ import type {AuctionLot, Bid, LotUpdate} from '@companion/core';
 import {createSelector, createSlice, isAnyOf} from '@reduxjs/toolkit';
 import type {RootState} from '../../store';
 import {heard} from '../../store/actions';
-import {timingOf} from '../../store/api';
 import {createLedger, type Ledger} from '../../store/ledger';
+import {timingOf} from '../../store/timing';
 import {auctionApi} from './api';
 
 /** The part of a lot that bidding changes. It can be heard of before the lot itself. */

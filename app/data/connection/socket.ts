@@ -3,6 +3,7 @@ import {io, type Socket} from 'socket.io-client';
 import {settings} from '../../src/device/settings';
 import type {AppDispatch} from '../../store';
 import {heard} from '../../store/actions';
+import {readKnown} from '../../store/readKnown';
 import {accessToken} from '../../store/tokens';
 
 /** A socket whose events become actions. It carries the private channel too when `signedIn`. */
@@ -33,9 +34,9 @@ export function openSocket(dispatch: AppDispatch, signedIn: boolean): Socket {
 
   for (const name of Object.keys(eventSchemas) as EventName[]) {
     socket.on(name, (payload: unknown) => {
-      const event = eventSchemas[name].safeParse(payload);
-      if (event.success) {
-        dispatch(heard[name](event.data as never));
+      const event = readKnown(eventSchemas[name], payload);
+      if (event) {
+        dispatch(heard[name](event as never));
       }
     });
   }

@@ -5,7 +5,7 @@ import {
 } from '@reduxjs/toolkit';
 import type {AppThunk, RootState} from '../../store';
 import {oneAtATime} from '../../src/device/oneAtATime';
-import {timingOf} from '../../store/api';
+import {timingOf, wasOvertaken} from '../../store/timing';
 import {favouritesApi} from './api';
 
 interface Change {
@@ -34,7 +34,7 @@ export const favouritesSlice = createSlice({
   extraReducers: builder =>
     builder
       .addMatcher(favourites.matchFulfilled, (state, action) => {
-        if (timingOf(action).askedAt >= state.confirmedAt) {
+        if (!wasOvertaken(timingOf(action), state.confirmedAt)) {
           state.confirmed = action.payload;
         }
       })

@@ -1,10 +1,10 @@
-import {isActive, isFull} from '@companion/core';
+import {isActive} from '@companion/core';
 import {createSelector} from '@reduxjs/toolkit';
 import type {RootState} from '../../store';
 import {selectCatalogue} from '../catalogue/slice';
 import {selectFavourites} from '../favourites/slice';
 import {readCards} from '../queue/liveCards';
-import {selectQueue} from '../queue/queuesSlice';
+import {hasRoom, selectQueue} from '../queue/queuesSlice';
 
 /** The ids of the booths of favourite Circles. */
 export const selectFavouriteBooths = createSelector(
@@ -18,10 +18,9 @@ export const selectFavouriteBooths = createSelector(
 
 /** The ids of the booths whose queue can be joined. */
 export const readOpenBooths = (state: RootState): string[] =>
-  Object.keys(state.queues.byBooth).filter(id => {
-    const queue = selectQueue(state, id);
-    return queue?.queueOpen && !isFull(queue);
-  });
+  Object.keys(state.queues.byBooth).filter(id =>
+    hasRoom(selectQueue(state, id)),
+  );
 
 /** The ids of the booths where the user holds a card, in an order that queues do not change. */
 export const readCardBooths = (state: RootState): string[] =>

@@ -23,8 +23,7 @@ export const positionSlice = createSlice({
 
 export const {positionSet} = positionSlice.actions;
 
-export const selectHereId = (state: RootState) =>
-  state.personal.position.hereId;
+const selectHereId = (state: RootState) => state.personal.position.hereId;
 
 /** Where routes begin: "I'm here", or else the entrance. */
 export const selectStart = createSelector(

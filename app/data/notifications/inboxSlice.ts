@@ -3,8 +3,8 @@ import {createSelector, createSlice} from '@reduxjs/toolkit';
 import orderBy from 'lodash/orderBy';
 import type {RootState} from '../../store';
 import {heard} from '../../store/actions';
-import {timingOf} from '../../store/api';
 import {createLedger, itemsOf, type Ledger} from '../../store/ledger';
+import {timingOf} from '../../store/timing';
 import {notificationsApi} from './api';
 
 const {inbox, markRead} = notificationsApi.endpoints;

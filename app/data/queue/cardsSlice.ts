@@ -1,8 +1,8 @@
 import type {QueueCard} from '@companion/core';
 import {createSlice, isAnyOf} from '@reduxjs/toolkit';
 import {heard} from '../../store/actions';
-import {timingOf} from '../../store/api';
 import {createLedger, type Ledger} from '../../store/ledger';
+import {timingOf} from '../../store/timing';
 import {queueApi} from './api';
 
 const {myCards, joinQueue, cancelCard} = queueApi.endpoints;

@@ -1,9 +1,9 @@
-import type {QueueState} from '@companion/core';
+import {isFull, type QueueState} from '@companion/core';
 import {createSlice} from '@reduxjs/toolkit';
 import type {RootState} from '../../store';
 import {heard} from '../../store/actions';
-import {timingOf} from '../../store/api';
 import {createLedger, type Ledger} from '../../store/ledger';
+import {timingOf} from '../../store/timing';
 import {selectBooth} from '../catalogue/slice';
 import {queueApi} from './api';
 import {cardArrived} from './cardsSlice';
@@ -46,3 +46,7 @@ export const selectQueue = (
   selectBooth(state, boothId)?.queueEnabled
     ? state.queues.byBooth[boothId]?.item
     : undefined;
+
+/** Whether a newcomer could take a card. */
+export const hasRoom = (queue: QueueState | undefined): boolean =>
+  queue !== undefined && queue.queueOpen && !isFull(queue);

@@ -9,6 +9,7 @@ export function useRally() {
   const course = useRallyQuery();
   const progress = useMyRallyQuery(undefined, {skip: isVisitor});
   return {
+    isVisitor,
     rally: useAppSelector(selectRally),
     source: isVisitor ? course : allOf(course, progress),
   };

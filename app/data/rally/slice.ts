@@ -7,8 +7,8 @@ import type {
 } from '@companion/core';
 import {createSelector, createSlice} from '@reduxjs/toolkit';
 import type {RootState} from '../../store';
-import {timingOf} from '../../store/api';
 import {createLedger, type Ledger} from '../../store/ledger';
+import {timingOf} from '../../store/timing';
 import {rallyApi} from './api';
 
 interface Rally {

@@ -1,8 +1,8 @@
 import type {BoothConsole} from '@companion/core';
 import {createSelector, createSlice, isAnyOf} from '@reduxjs/toolkit';
 import type {RootState} from '../../store';
-import {timingOf} from '../../store/api';
 import {createLedger, type Ledger} from '../../store/ledger';
+import {timingOf, wasOvertaken} from '../../store/timing';
 import {staffApi} from './api';
 
 const {endpoints} = staffApi;
@@ -36,7 +36,7 @@ export const consolesSlice = createSlice({
           const {boothId} = action.payload;
           const timing = timingOf(action);
           // A fresh reading outranks older news, as after a restored backup.
-          if ((byBooth[boothId]?.heardAt ?? 0) < timing.askedAt) {
+          if (!wasOvertaken(timing, byBooth[boothId]?.heardAt)) {
             delete byBooth[boothId];
           }
           ledger.put(byBooth, action.payload, timing);

@@ -3,13 +3,14 @@ import {selectUser} from '../../data/account/slice';
 import {isRetryable, toFailure, type Failure} from '../../store/failure';
 import {useAppStore} from '../../store/hooks';
 import {randomId} from '../device/phone';
+import {rootNavigation} from '../navigation/routes';
 import {askToSignIn} from '../navigation/signInGate';
 import {showToast, type Toast} from '../ui/toasts';
 import {useText} from './useText';
 
 interface Options<Input, Result> {
   onDone?(result: Result, input: Input): void;
-  /** A way on from a refusal, offered in its toast. */
+  /** A way on from a refusal, offered in its toast until the user goes elsewhere. */
   remedy?(failure: Failure): Toast['action'];
   /** The caller shows `failure` and offers `retry` itself, in place of the toast. */
   inline?: boolean;
@@ -18,6 +19,13 @@ interface Options<Input, Result> {
 }
 
 type Send<Input, Result> = (input: Input) => {unwrap(): Promise<Result>};
+
+function onceMovedOn(then: () => void) {
+  const stop = rootNavigation.addListener('state', () => {
+    stop();
+    then();
+  });
+}
 
 /**
  * One thing that a user does, given a mutation hook's trigger. It asks a visitor
@@ -65,17 +73,24 @@ export function useAction<Input extends {key: string}, Result>(
     }
     const retry = isRetryable(failure) ? () => attempt(input) : undefined;
     setState({busy: false, failure, retry});
-    if (!inline) {
-      latest.current.dismiss = showToast({
-        title: explain(failure),
-        icon: 'alert-circle-outline',
-        tone: 'urgent',
-        action: retry
-          ? {label: t('common.retry'), onPress: retry}
-          : remedy?.(failure),
-      });
+    if (inline) {
+      return;
+    }
+    const wayOn = retry ? undefined : remedy?.(failure);
+    const dismiss = showToast({
+      title: explain(failure),
+      icon: 'alert-circle-outline',
+      tone: 'urgent',
+      action: retry ? {label: t('common.retry'), onPress: retry} : wayOn,
+    });
+    latest.current.dismiss = dismiss;
+    if (wayOn) {
+      onceMovedOn(dismiss);
     }
   }
+
+  /** For when the user changes their mind: a retry would send what they had before. */
+  const forgetFailure = () => setState(({busy}) => ({busy}));
 
   async function run(input: Omit<Input, 'key'>) {
     if (selectUser(store.getState()) || (await askToSignIn())) {
@@ -83,5 +98,5 @@ export function useAction<Input extends {key: string}, Result>(
     }
   }
 
-  return {run, ...state};
+  return {run, forgetFailure, ...state};
 }

@@ -10,7 +10,7 @@ import {
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Failure} from '../../store/failure';
-import {formatDay, formatMoment} from '../locales/dates';
+import {formatDay} from '../locales/dates';
 
 /** Everything that a screen says, in the chosen language. */
 export function useText() {
@@ -24,7 +24,6 @@ export function useText() {
       local: (text: LocalText) => localize(text, locale),
       nameOf: (circle: Circle) => circleName(circle, locale),
       day: (at: Instant) => formatDay(at, locale),
-      moment: (at: Instant) => formatMoment(at, locale),
       explain: ({reason, params}: Failure): string =>
         t(`failures.${reason}`, {
           defaultValue: reason,

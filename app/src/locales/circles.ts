@@ -29,6 +29,13 @@ export const circles = defineTexts({
     'zh-Hans': '可排队',
     'zh-Hant': '可排隊',
   },
+  empty: {
+    en: 'No Circles yet',
+    th: 'ยังไม่มีเซอร์เคิล',
+    ja: 'サークルはまだありません',
+    'zh-Hans': '暂无社团',
+    'zh-Hant': '尚無社團',
+  },
   noMatch: {
     en: 'No Circles match',
     th: 'ไม่พบเซอร์เคิลที่ตรงกัน',

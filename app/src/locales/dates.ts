@@ -22,7 +22,11 @@ export function formatDay(at: Instant, language: Locale): string {
 }
 
 /** The time in Bangkok, with its day unless that is today. */
-export const formatMoment = (at: Instant, language: Locale): string =>
-  eventDate(at) === eventDate(Date.now())
+export const formatMoment = (
+  at: Instant,
+  language: Locale,
+  now: number,
+): string =>
+  eventDate(at) === eventDate(now)
     ? eventTime(at)
     : `${formatDay(at, language)} ${eventTime(at)}`;

@@ -29,6 +29,13 @@ export const failures = defineTexts({
     'zh-Hans': '出错了',
     'zh-Hant': '發生錯誤',
   },
+  refused: {
+    en: 'That was not accepted. Update the app to see why.',
+    th: 'ทำรายการนี้ไม่ได้ โปรดอัปเดตแอปเพื่อดูสาเหตุ',
+    ja: '受け付けられませんでした。理由はアプリを更新すると表示されます。',
+    'zh-Hans': '操作未被接受，请更新应用以查看原因。',
+    'zh-Hant': '操作未被接受，請更新應用程式以查看原因。',
+  },
   rate_limited: {
     en: 'Too many tries. Wait a moment.',
     th: 'ทำรายการถี่เกินไป โปรดรอสักครู่',

@@ -15,6 +15,13 @@ export const inbox = defineTexts({
     'zh-Hans': '全部标为已读',
     'zh-Hant': '全部標為已讀',
   },
+  visitor: {
+    en: 'Sign in to see your notifications',
+    th: 'เข้าสู่ระบบเพื่อดูการแจ้งเตือน',
+    ja: 'サインインすると通知を表示できます',
+    'zh-Hans': '登录后即可查看通知',
+    'zh-Hant': '登入後即可查看通知',
+  },
   empty: {
     en: 'No notifications yet',
     th: 'ยังไม่มีการแจ้งเตือน',

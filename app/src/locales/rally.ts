@@ -144,6 +144,13 @@ export const rally = defineTexts({
     'zh-Hans': '向工作人员出示此码以兑换奖品。',
     'zh-Hant': '向工作人員出示此碼以兌換獎品。',
   },
+  visitor: {
+    en: 'Sign in to see your prizes',
+    th: 'เข้าสู่ระบบเพื่อดูรางวัลของคุณ',
+    ja: 'サインインすると景品を表示できます',
+    'zh-Hans': '登录后即可查看你的奖品',
+    'zh-Hant': '登入後即可查看你的獎品',
+  },
   empty: {
     en: 'The rally has no checkpoints yet',
     th: 'แรลลี่ยังไม่มีจุดเช็กพอยต์',

@@ -79,18 +79,11 @@ export const tickets = defineTexts({
     'zh-Hant': '如已購票，可到服務台連結。',
   },
   visitor: {
-    en: 'Your tickets live here',
-    th: 'บัตรของคุณจะอยู่ที่นี่',
-    ja: 'チケットはここに表示されます',
-    'zh-Hans': '你的票券都在这里',
-    'zh-Hant': '你的票券都在這裡',
-  },
-  visitorHint: {
-    en: 'Sign in to see your entry ticket and queue cards.',
+    en: 'Sign in to see your entry ticket and queue cards',
     th: 'เข้าสู่ระบบเพื่อดูบัตรเข้างานและบัตรคิว',
-    ja: 'サインインすると入場券と整理券を表示できます。',
-    'zh-Hans': '登录后即可查看门票和排队卡。',
-    'zh-Hant': '登入後即可查看門票和排隊卡。',
+    ja: 'サインインすると入場券と整理券を表示できます',
+    'zh-Hans': '登录后即可查看门票和排队卡',
+    'zh-Hant': '登入後即可查看門票和排隊卡',
   },
   cards: {
     en: 'Queue cards',

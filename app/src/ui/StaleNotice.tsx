@@ -1,11 +1,13 @@
 import type {ViewProps} from 'react-native';
 import {useAppSelector} from '../../store/hooks';
+import {useMoment} from '../hooks/useMoment';
 import {useText} from '../hooks/useText';
 import {Strip} from './Strip';
 
 /** Says that what is on screen is not live, and how old it is. Nothing while it is live. */
 export function StaleNotice({style}: Pick<ViewProps, 'style'>) {
-  const {t, moment} = useText();
+  const {t} = useText();
+  const moment = useMoment();
   const lost = useAppSelector(({connection}) =>
     connection.status === 'lost' ? connection : null,
   );

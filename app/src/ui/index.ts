@@ -28,6 +28,7 @@ export * from './ToastHost';
 export * from './toasts';
 export * from './Touchable';
 export * from './Viewfinder';
+export * from './VisitorScreen';
 export * from './zoom/camera';
 export * from './zoom/PanZoom';
 export * from './zoom/usePanZoom';

@@ -1,6 +1,7 @@
 import {formatMoney} from '@companion/core';
 import {useNavigation} from '@react-navigation/native';
 import {useLots, type Lot} from '../../../data/auction/hooks';
+import {useAlertsSeen} from '../../hooks/useAlertsSeen';
 import {useText} from '../../hooks/useText';
 import type {ScreenProps} from '../../navigation/routes';
 import {
@@ -22,6 +23,7 @@ function LotDetail({lot, source}: {lot: Lot; source: Source}) {
   const {t, local} = useText();
   const navigation = useNavigation();
   const {label, amount} = priceOf(lot);
+  useAlertsSeen(lot.id);
   return (
     <DetailScreen
       banner={lot.artwork.imageUrl}

@@ -44,7 +44,9 @@ function BoothActions({booth}: {booth: Booth}) {
 function CircleDetail({circle}: {circle: Circle}) {
   const {t, local, nameOf} = useText();
   const booths = useBoothsOf(circle);
-  const mainBooth = booths.find(booth => booth.queueEnabled) ?? booths[0];
+  const queued = booths.filter(booth => booth.queueEnabled);
+  // With several queues, a pinned button would not show which of them it joins.
+  const mainBooth = queued.length > 1 ? undefined : (queued[0] ?? booths[0]);
   const name = nameOf(circle);
   const description = local(circle.description);
   const links = circle.socialLinks.filter(link => WEB_PREFIX.test(link));
@@ -63,7 +65,7 @@ function CircleDetail({circle}: {circle: Circle}) {
           <Pill key={tag} label={tag} />
         ))}
       </Row>
-      {mainBooth && (
+      {booths.length > 0 && (
         <Section icon="storefront-outline" title={t('circles.where')}>
           {booths.map(booth => (
             <BoothCard key={booth.id} booth={booth}>

@@ -2,7 +2,10 @@ import type {Circle} from '@companion/core';
 import {useScrollToTop} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
 import {StyleSheet, View, type FlatList} from 'react-native';
+import {selectUserId} from '../../../data/account/slice';
+import {useCatalogue} from '../../../data/catalogue/hooks';
 import {useCatchUp} from '../../../data/connection/hooks';
+import {useAppSelector} from '../../../store/hooks';
 import {useText} from '../../hooks/useText';
 import type {TabProps} from '../../navigation/routes';
 import {space} from '../../theme';
@@ -19,6 +22,12 @@ export function CirclesScreen({navigation, route}: TabProps<'Circles'>) {
   const [filters, setFilters] = useState<Filters>({});
   const list = useRef<FlatList<Circle>>(null);
   useScrollToTop(list);
+
+  const hasCircles = Boolean(useCatalogue()?.circles.length);
+  const userId = useAppSelector(selectUserId);
+  if (filters.favouritesOnly && !userId) {
+    setFilters({...filters, favouritesOnly: false});
+  }
 
   const askedForQueues = route.params?.queueOpen;
   useEffect(() => {
@@ -60,12 +69,16 @@ export function CirclesScreen({navigation, route}: TabProps<'Circles'>) {
         renderItem={renderCircle}
         initialNumToRender={6}
         windowSize={5}
-        empty={{
-          icon: 'store-search-outline',
-          title: t('circles.noMatch'),
-          hint: t('circles.noMatchHint'),
-          action: {label: t('circles.showAll'), onPress: showAll},
-        }}
+        empty={
+          hasCircles
+            ? {
+                icon: 'store-search-outline',
+                title: t('circles.noMatch'),
+                hint: query && t('circles.noMatchHint'),
+                action: {label: t('circles.showAll'), onPress: showAll},
+              }
+            : {icon: 'storefront-outline', title: t('circles.empty')}
+        }
       />
     </Screen>
   );

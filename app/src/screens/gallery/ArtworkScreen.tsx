@@ -4,11 +4,11 @@ import {useArtworks} from '../../../data/gallery/api';
 import {settings} from '../../device/settings';
 import {useText} from '../../hooks/useText';
 import type {ScreenProps} from '../../navigation/routes';
-import {MissingScreen, Screen, Zoomable} from '../../ui';
+import {MissingScreen, Screen, Text, Zoomable} from '../../ui';
 import {Credit} from './parts/Credit';
 
 export function ArtworkScreen({route}: ScreenProps<'Artwork'>) {
-  const {local} = useText();
+  const {t, local} = useText();
   const gallery = useArtworks();
   const artwork = gallery.data?.find(({id}) => id === route.params.artworkId);
   if (!artwork) {
@@ -16,7 +16,16 @@ export function ArtworkScreen({route}: ScreenProps<'Artwork'>) {
   }
   const title = local(artwork.title);
   return (
-    <Screen title={title} footer={<Credit artwork={artwork} />}>
+    <Screen
+      title={t('common.gallery')}
+      footer={
+        <>
+          <Text variant="strong" role="heading" numberOfLines={3}>
+            {title}
+          </Text>
+          <Credit artwork={artwork} />
+        </>
+      }>
       <Zoomable width={artwork.width} height={artwork.height}>
         <Image
           source={settings.apiUrl + artwork.imageUrl}

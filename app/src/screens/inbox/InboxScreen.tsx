@@ -7,9 +7,8 @@ import {selectInbox} from '../../../data/notifications/inboxSlice';
 import {useAppSelector} from '../../../store/hooks';
 import {useAction} from '../../hooks/useAction';
 import {useText} from '../../hooks/useText';
-import {askToSignIn} from '../../navigation/signInGate';
 import {space} from '../../theme';
-import {Button, EmptyState, List, Screen, StaleNotice} from '../../ui';
+import {Button, List, Screen, StaleNotice, VisitorScreen} from '../../ui';
 import {InboxCard} from './parts/InboxCard';
 
 const renderItem = ({item}: {item: InboxItem}) => <InboxCard item={item} />;
@@ -24,6 +23,9 @@ export function InboxScreen() {
   const ids = (items ?? [])
     .flatMap(item => (item.readAt ? [] : item.id))
     .slice(0, INBOX_LIMIT);
+  if (!userId) {
+    return <VisitorScreen of="inbox" />;
+  }
   return (
     <Screen
       title={t('common.inbox')}
@@ -39,24 +41,16 @@ export function InboxScreen() {
         )
       }>
       <StaleNotice style={styles.notice} />
-      {userId ? (
-        <List
-          source={source}
-          data={items}
-          renderItem={renderItem}
-          empty={{
-            icon: 'bell-outline',
-            title: t('inbox.empty'),
-            hint: t('inbox.emptyHint'),
-          }}
-        />
-      ) : (
-        <EmptyState
-          icon="bell-outline"
-          title={t('inbox.empty')}
-          action={{label: t('common.signIn'), onPress: askToSignIn}}
-        />
-      )}
+      <List
+        source={source}
+        data={items}
+        renderItem={renderItem}
+        empty={{
+          icon: 'bell-outline',
+          title: t('inbox.empty'),
+          hint: t('inbox.emptyHint'),
+        }}
+      />
     </Screen>
   );
 }

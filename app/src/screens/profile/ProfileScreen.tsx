@@ -5,7 +5,6 @@ import {useAppSelector} from '../../../store/hooks';
 import {useText} from '../../hooks/useText';
 import {Divider, Screen, Scroll, StaleNotice} from '../../ui';
 import {AlertsDeniedBanner} from '../queue/parts/AlertsDeniedBanner';
-import {TestAlertRow} from '../queue/parts/TestAlertRow';
 import {StaffLinks} from '../staff/parts/StaffLinks';
 import {AnalyticsSwitch} from '../welcome/parts/AnalyticsSwitch';
 import {CategorySwitch} from './parts/CategorySwitch';
@@ -14,6 +13,7 @@ import {Identity, SignInCard} from './parts/Identity';
 import {LanguageRow} from './parts/LanguageRow';
 import {ExportRow, NoticeRow} from './parts/PrivacyRows';
 import {SignOutRow} from './parts/SignOutRow';
+import {TestAlertRow} from './parts/TestAlertRow';
 
 export function ProfileScreen() {
   const {t} = useText();

@@ -4,14 +4,13 @@ import {useCatchUp} from '../../../data/connection/hooks';
 import {useCards} from '../../../data/queue/hooks';
 import type {LiveCard} from '../../../data/queue/liveCards';
 import {useAppSelector} from '../../../store/hooks';
+import {useAlertsSeen} from '../../hooks/useAlertsSeen';
 import type {ScreenProps} from '../../navigation/routes';
-import {MissingScreen, Screen, Scroll} from '../../ui';
-import {VisitorScreen} from '../tickets/parts/VisitorScreen';
+import {MissingScreen, Screen, Scroll, VisitorScreen} from '../../ui';
 import {CalledView} from './parts/CalledView';
 import {CardActions} from './parts/CardActions';
 import {FinishedView} from './parts/FinishedView';
 import {InLineView} from './parts/InLineView';
-import {useAlertsSeen} from './parts/useAlertsSeen';
 import {useCardPlace} from './parts/useCardPlace';
 
 function StateView({card}: {card: LiveCard}) {
@@ -47,7 +46,7 @@ export function QueueCardScreen({route}: ScreenProps<'QueueCard'>) {
   const loaded = useAppSelector(state => state.personal.cards.loaded);
   const source = useCatchUp();
   if (!userId) {
-    return <VisitorScreen />;
+    return <VisitorScreen of="tickets" />;
   }
   return card ? (
     <CardDetail key={card.id} card={card} />

@@ -11,15 +11,19 @@ import {
   Scroll,
   StaleNotice,
   Text,
+  VisitorScreen,
 } from '../../ui';
 
 const QR_SIZE = 240;
 
 export function PrizeClaimScreen({route}: ScreenProps<'PrizeClaim'>) {
   const {t, local} = useText();
-  const {rally, source} = useRally();
+  const {isVisitor, rally, source} = useRally();
   const prize = rally?.prizes.find(({id}) => id === route.params.prizeId);
   useBrightScreen(prize?.stage === 'issued');
+  if (isVisitor) {
+    return <VisitorScreen of="rally" />;
+  }
   if (!prize?.claim) {
     return <MissingScreen loaded={rally !== null} source={source} />;
   }

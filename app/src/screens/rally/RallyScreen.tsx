@@ -1,6 +1,4 @@
-import {selectUserId} from '../../../data/account/slice';
 import {useRally} from '../../../data/rally/hooks';
-import {useAppSelector} from '../../../store/hooks';
 import {useText} from '../../hooks/useText';
 import type {ScreenProps} from '../../navigation/routes';
 import {askToSignIn} from '../../navigation/signInGate';
@@ -19,12 +17,11 @@ import {StampGrid} from './parts/StampGrid';
 
 export function RallyScreen({navigation}: ScreenProps<'Rally'>) {
   const {t} = useText();
-  const {rally, source} = useRally();
-  const userId = useAppSelector(selectUserId);
+  const {isVisitor, rally, source} = useRally();
   const total = rally?.checkpoints.length ?? 0;
 
   async function scan() {
-    if (userId || (await askToSignIn())) {
+    if (!isVisitor || (await askToSignIn())) {
       navigation.navigate('RallyScan');
     }
   }

@@ -9,9 +9,14 @@ import {keepAwake} from '../../device/awake';
 import {useText} from '../../hooks/useText';
 import type {ScreenProps} from '../../navigation/routes';
 import {space} from '../../theme';
-import {MissingScreen, Screen, Scroll, StaleNotice} from '../../ui';
+import {
+  MissingScreen,
+  Screen,
+  Scroll,
+  StaleNotice,
+  VisitorScreen,
+} from '../../ui';
 import {TicketPass} from './parts/TicketPass';
-import {VisitorScreen} from './parts/VisitorScreen';
 
 /** The status bar, the header and the top of the pass. */
 const ABOVE_THE_QR = 300;
@@ -27,7 +32,7 @@ export function TicketScreen({route}: ScreenProps<'Ticket'>) {
   const ticket = tickets?.find(({id}) => id === route.params.ticketId);
   useEffect(keepAwake, []);
   if (!userId) {
-    return <VisitorScreen />;
+    return <VisitorScreen of="tickets" />;
   }
   if (!ticket) {
     return <MissingScreen loaded={tickets !== null} source={source} />;

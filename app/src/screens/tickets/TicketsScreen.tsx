@@ -3,10 +3,17 @@ import {useCatchUp} from '../../../data/connection/hooks';
 import {selectTickets} from '../../../data/tickets/slice';
 import {useAppSelector} from '../../../store/hooks';
 import {useText} from '../../hooks/useText';
-import {Card, EmptyState, Pending, Screen, Scroll, StaleNotice} from '../../ui';
+import {
+  Card,
+  EmptyState,
+  Pending,
+  Screen,
+  Scroll,
+  StaleNotice,
+  VisitorScreen,
+} from '../../ui';
 import {EntryTickets} from './parts/EntryTickets';
 import {QueueCards} from './parts/QueueCards';
-import {VisitorScreen} from './parts/VisitorScreen';
 
 export function TicketsScreen() {
   const {t} = useText();
@@ -14,7 +21,7 @@ export function TicketsScreen() {
   const userId = useAppSelector(selectUserId);
   const tickets = useAppSelector(selectTickets);
   if (!userId) {
-    return <VisitorScreen />;
+    return <VisitorScreen of="tickets" />;
   }
   return (
     <Screen title={t('common.tickets')}>

@@ -2,12 +2,14 @@ import type {Bid} from '@companion/core';
 import {memo} from 'react';
 import {View} from 'react-native';
 import {useBids} from '../../../../data/auction/hooks';
+import {useMoment} from '../../../hooks/useMoment';
 import {useText} from '../../../hooks/useText';
 import {Card, Pending, Section, Text} from '../../../ui';
 import {PriceLine} from './Lines';
 
 const BidRow = memo(function Listed({bid}: {bid: Bid}) {
-  const {t, moment} = useText();
+  const {t} = useText();
+  const moment = useMoment();
   const bidder = t('auction.bidder', {alias: bid.alias});
   return (
     <View accessible role="listitem">

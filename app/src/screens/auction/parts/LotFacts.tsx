@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import {selectUserId} from '../../../../data/account/slice';
 import {useLotStatus} from '../../../../data/auction/hooks';
 import {useAppSelector} from '../../../../store/hooks';
+import {useMoment} from '../../../hooks/useMoment';
 import {useText} from '../../../hooks/useText';
 import {Pill, Row, Strip, Text} from '../../../ui';
 
@@ -22,7 +23,8 @@ export function priceOf({currentBid, startPrice, status}: AuctionLot) {
 }
 
 export function StatusLine({lot}: {lot: AuctionLot}) {
-  const {t, moment} = useText();
+  const {t} = useText();
+  const moment = useMoment();
   const status = useLotStatus(lot);
   const times = [
     ...(status === 'scheduled'

@@ -13,6 +13,7 @@ export const CircleCard = memo(function Listed({circle}: {circle: Circle}) {
   const {t, local, nameOf} = useText();
   const navigation = useNavigation();
   const booths = useBoothsOf(circle);
+  const queued = booths.filter(booth => booth.queueEnabled);
   const hall = useHall(booths[0]?.hall);
   const name = nameOf(circle);
   const details = [
@@ -50,15 +51,15 @@ export const CircleCard = memo(function Listed({circle}: {circle: Circle}) {
                 variant="small"
                 ink="quiet"
                 numberOfLines={1}
-                style={styles.details}>
+                style={styles.line}>
                 {details.join(' · ')}
               </Text>
-              {booths.map(
-                booth =>
-                  booth.queueEnabled && (
-                    <QueuePill key={booth.id} boothId={booth.id} />
-                  ),
-              )}
+              {queued.map(({id, code}) => (
+                <Row key={id} wrap gap="xs" style={styles.line}>
+                  {queued.length > 1 && <Text variant="caption">{code}</Text>}
+                  <QueuePill boothId={id} />
+                </Row>
+              ))}
             </Row>
           </Fill>
         </Row>
@@ -76,7 +77,7 @@ const styles = StyleSheet.create({
   words: {gap: space.xs},
   top: {justifyContent: 'space-between'},
   hall: {flexShrink: 1},
-  details: {width: '100%'},
+  line: {width: '100%'},
   footer: {minHeight: 32, paddingRight: TOUCH - space.md},
   star: {
     position: 'absolute',

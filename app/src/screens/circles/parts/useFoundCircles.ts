@@ -3,7 +3,7 @@ import {useDeferredValue, useMemo} from 'react';
 import {shallowEqual} from 'react-redux';
 import {selectCircleSearch} from '../../../../data/catalogue/indexes';
 import {selectFavourites} from '../../../../data/favourites/slice';
-import {selectQueue} from '../../../../data/queue/queuesSlice';
+import {hasRoom, selectQueue} from '../../../../data/queue/queuesSlice';
 import {useAppSelector} from '../../../../store/hooks';
 
 export interface Filters {
@@ -30,9 +30,7 @@ export function useFoundCircles(
             ({id, boothIds}) =>
               (!favouritesOnly || selectFavourites(state).has(id)) &&
               (!queueOpen ||
-                boothIds.some(
-                  boothId => selectQueue(state, boothId)?.queueOpen,
-                )),
+                boothIds.some(boothId => hasRoom(selectQueue(state, boothId)))),
           )
         : found,
     shallowEqual,

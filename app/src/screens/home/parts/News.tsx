@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {selectNews} from '../../../../data/notifications/newsSlice';
 import {useAppSelector} from '../../../../store/hooks';
+import {useMoment} from '../../../hooks/useMoment';
 import {useText} from '../../../hooks/useText';
 import {space} from '../../../theme';
 import {Button, Card, Divider, Pill, Row, Text} from '../../../ui';
@@ -10,7 +11,8 @@ import {CATEGORY_LOOKS} from '../../inbox/parts/categoryLooks';
 const LATEST = 3;
 
 export function News() {
-  const {t, local, moment} = useText();
+  const {t, local} = useText();
+  const moment = useMoment();
   const news = useAppSelector(selectNews);
   const [limit, setLimit] = useState(LATEST);
   return (

@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import {linkOf} from '../../../../data/alerts/targets';
 import {useMarkReadMutation} from '../../../../data/notifications/api';
 import {useAction} from '../../../hooks/useAction';
+import {useMoment} from '../../../hooks/useMoment';
 import {useText} from '../../../hooks/useText';
 import {openLink} from '../../../navigation/links';
 import {space} from '../../../theme';
@@ -11,7 +12,8 @@ import {Card, Icon, Pill, Row, Text} from '../../../ui';
 import {CATEGORY_LOOKS} from './categoryLooks';
 
 export const InboxCard = memo(function Listed({item}: {item: InboxItem}) {
-  const {t, local, moment} = useText();
+  const {t, local} = useText();
+  const moment = useMoment();
   const {id, category, targetId, readAt} = item;
   const body = local(item.body);
   const [markRead] = useMarkReadMutation();

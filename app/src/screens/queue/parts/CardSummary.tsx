@@ -3,6 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {describePlace} from '../../../../data/alerts/wording';
 import type {LiveCard} from '../../../../data/queue/liveCards';
+import {useMoment} from '../../../hooks/useMoment';
 import {useText} from '../../../hooks/useText';
 import {radius, space, surface, useColors} from '../../../theme';
 import {Card, Countdown, Fill, Pill, Row, Text} from '../../../ui';
@@ -10,7 +11,8 @@ import {STATUS_LOOKS} from './statusLooks';
 import {useCardPlace} from './useCardPlace';
 
 function KeyFact({card}: {card: LiveCard}) {
-  const {t, moment} = useText();
+  const {t} = useText();
+  const moment = useMoment();
   const minutes = Math.ceil(card.waitMinutes);
   if (card.status === 'called' && card.calledAt) {
     return (

@@ -4,9 +4,9 @@ import {
   waitMinutes,
   type QueueState,
 } from '@companion/core';
+import {hasRoom} from '../../../../data/queue/queuesSlice';
 import {useText} from '../../../hooks/useText';
 import {StatTile, StatTiles} from '../../../ui';
-import {hasRoom} from './QueuePill';
 
 interface Props {
   queue: QueueState;

@@ -3,12 +3,14 @@ import {
   selectStaleSince,
 } from '../../../../data/connection/slice';
 import {useAppSelector} from '../../../../store/hooks';
+import {useMoment} from '../../../hooks/useMoment';
 import {useText} from '../../../hooks/useText';
 import {Icon, Row, Text, type Ink} from '../../../ui';
 
 /** Says that the figures beside it are live, or when they last were. */
 export function Freshness({ink}: {ink?: Ink}) {
-  const {t, moment} = useText();
+  const {t} = useText();
+  const moment = useMoment();
   const isLive = useAppSelector(selectIsLive);
   const staleSince = useAppSelector(selectStaleSince);
   const tint = ink ?? (isLive ? 'quiet' : 'gold');

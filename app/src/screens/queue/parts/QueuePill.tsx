@@ -1,10 +1,9 @@
-import {isFull, waitMinutes, type QueueState} from '@companion/core';
+import {waitMinutes, type QueueState} from '@companion/core';
 import {useCardAt, useQueue} from '../../../../data/queue/hooks';
+import {hasRoom} from '../../../../data/queue/queuesSlice';
 import {useText} from '../../../hooks/useText';
 import {Pill} from '../../../ui';
 import {STATUS_LOOKS} from './statusLooks';
-
-export const hasRoom = (queue: QueueState) => queue.queueOpen && !isFull(queue);
 
 export function OpenPill({queue}: {queue: QueueState}) {
   const {t} = useText();

@@ -60,7 +60,10 @@ export function EndQueueSheet({queue, onClose}: Props) {
               icon={icon}
               label={t(`consoleControls.${reason}`)}
               active={reason === chosen}
-              onPress={() => choose(reason)}
+              onPress={() => {
+                choose(reason);
+                end.forgetFailure();
+              }}
             />
           ))}
         </Row>

@@ -25,6 +25,7 @@ export function LastNumberSheet({queue, onClose}: Props) {
     initial: queue.lastNumber,
     check: number =>
       number < queue.lastIssued ? t('consoleControls.tooLow', issued) : null,
+    onEdit: configure.forgetFailure,
     onSubmit: save,
   });
   return (

@@ -1,12 +1,16 @@
 import {comingNumbers, queueLength, type BoothConsole} from '@companion/core';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useText} from '../../../hooks/useText';
 import {space} from '../../../theme';
 import {Card, Row, Text} from '../../../ui';
 import {OpenPill} from '../../queue/parts/QueuePill';
+import {fitNumber} from './fitNumber';
 import {useBoothTitle} from './useBoothTitle';
 
 const COMING_SHOWN = 4;
+const NUMBER_HEIGHT = 106;
+/** The margins, the card's padding and the two figures. */
+const BESIDE_THE_NUMBER = 176;
 
 function Figure({label, value}: {label: string; value: number}) {
   return (
@@ -28,11 +32,13 @@ export function LineCard({queue}: {queue: BoothConsole}) {
   const {t} = useText();
   const coming = comingNumbers(queue, COMING_SHOWN);
   const people = queueLength(queue);
+  const digits = String(queue.nowServing || '–');
+  const width = useWindowDimensions().width - BESIDE_THE_NUMBER;
   const more = people - coming.length;
   return (
     <Card>
       <Row wrap gap="sm">
-        <Text variant="strong" style={styles.title}>
+        <Text variant="strong" numberOfLines={2} style={styles.title}>
           {useBoothTitle(queue.boothId)}
         </Text>
         <OpenPill queue={queue} />
@@ -42,7 +48,11 @@ export function LineCard({queue}: {queue: BoothConsole}) {
           <Text variant="label" ink="quiet">
             {t('queue.nowServing')}
           </Text>
-          <Text variant="number">{queue.nowServing || '–'}</Text>
+          <Text
+            variant="number"
+            style={fitNumber(digits, {width, height: NUMBER_HEIGHT})}>
+            {digits}
+          </Text>
         </View>
         <View style={styles.figures}>
           <Figure label={t('queue.inLine')} value={people} />

@@ -31,6 +31,7 @@ export function ServeSheet({queue, onClose}: Props) {
     },
   });
   const field = useNumberField({
+    onEdit: serve.forgetFailure,
     onSubmit: number => serve.run({id: queue.boothId, body: {number}}),
   });
   return (

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {selectUser} from '../../../../data/account/slice';
+import {useStaffedBooths} from '../../../../data/staff/hooks';
 import {useAppSelector} from '../../../../store/hooks';
 import {useText} from '../../../hooks/useText';
 import {Divider, SettingsRow} from '../../../ui';
@@ -9,10 +10,11 @@ export function StaffLinks() {
   const {t} = useText();
   const navigation = useNavigation();
   const user = useAppSelector(selectUser);
+  const boothIds = useStaffedBooths();
   return user?.role === 'staff' ? (
     <>
       <Divider label={t('home.staff')} />
-      {user.boothIds.length > 0 && (
+      {boothIds.length > 0 && (
         <SettingsRow
           icon="bullhorn-outline"
           tone="go"

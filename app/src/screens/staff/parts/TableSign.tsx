@@ -24,13 +24,11 @@ import {
   Text,
   TypefaceContext,
 } from '../../../ui';
+import {fitNumber} from './fitNumber';
 import {useBoothTitle} from './useBoothTitle';
 import {useCalling} from './useCalling';
 import {useUnserved} from './useUnserved';
 
-/** Of the font's size: a bold digit's width with a little air, and a line's height. */
-const DIGIT_WIDTH = 0.6;
-const LEADING = 1.1;
 const ALSO_CALLED_SHOWN = 3;
 /** Below this width, five large captions take a third line from the number. */
 const NARROW = 380;
@@ -59,23 +57,15 @@ function InEveryLanguage({text}: {text: Record<Locale, string>}) {
 /** As large as the room that is left allows. */
 function HugeNumber({digits}: {digits: string}) {
   const [size, onLayout] = useSize();
-  const fontSize = Math.floor(
-    size
-      ? Math.min(
-          size.height / LEADING,
-          size.width / digits.length / DIGIT_WIDTH,
-        )
-      : 0,
-  );
   return (
     <Fill onLayout={onLayout} style={styles.middle}>
-      {fontSize > 0 && (
+      {size && (
         <TypefaceContext value="en">
           <Text
             role="status"
             variant="number"
             centred
-            style={{fontSize, lineHeight: fontSize * LEADING}}>
+            style={fitNumber(digits, size)}>
             {digits}
           </Text>
         </TypefaceContext>

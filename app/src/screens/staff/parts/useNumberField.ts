@@ -6,11 +6,12 @@ interface Options {
   initial?: number | null;
   /** What is wrong with a number, if anything. */
   check?(number: number): string | null;
+  onEdit(): void;
   onSubmit(number: number): void;
 }
 
 /** The props of a `TextField` that takes a card's number. */
-export function useNumberField({initial, check, onSubmit}: Options) {
+export function useNumberField({initial, check, onEdit, onSubmit}: Options) {
   const {t} = useText();
   const [value, setValue] = useState(String(initial ?? ''));
   const [error, setError] = useState<string | null | undefined>();
@@ -23,6 +24,7 @@ export function useNumberField({initial, check, onSubmit}: Options) {
     onChangeText(text: string) {
       setValue(text);
       setError(null);
+      onEdit();
     },
     onSubmitEditing() {
       const number = parseCardNumber(value);

@@ -1,12 +1,14 @@
 import compact from 'lodash/compact';
 import {useBooth} from '../../../../data/catalogue/hooks';
+import {useMoment} from '../../../hooks/useMoment';
 import {useText} from '../../../hooks/useText';
 import {useBoothTitle} from './useBoothTitle';
 import type {Verdict} from './useScanning';
 
 /** A verdict's name, why it was given, and what was scanned. */
 export function useVerdictWords(verdict: Verdict) {
-  const {t, local, moment} = useText();
+  const {t, local} = useText();
+  const moment = useMoment();
   const {result, reason, usedAt, ticketType, number, prizeName} = verdict;
   const booth = useBoothTitle(verdict.boothId);
   const boothCode = useBooth(verdict.boothId)?.code;

@@ -2,7 +2,7 @@ import {isActive} from '@companion/core';
 import {useCards} from '../../../../data/queue/hooks';
 import {useText} from '../../../hooks/useText';
 import {Divider} from '../../../ui';
-import {ActiveCards} from '../../home/parts/ActiveCards';
+import {ActiveCards} from '../../queue/parts/ActiveCards';
 import {CardSummary} from '../../queue/parts/CardSummary';
 
 const EARLIER_SHOWN = 10;

@@ -4,6 +4,7 @@ import {selectUser} from '../../../../data/account/slice';
 import {useCatalogue} from '../../../../data/catalogue/hooks';
 import {useAppSelector} from '../../../../store/hooks';
 import {useBrightScreen} from '../../../hooks/useBrightScreen';
+import {useMoment} from '../../../hooks/useMoment';
 import {useText} from '../../../hooks/useText';
 import {Icon, Pass, PassCode, Text} from '../../../ui';
 
@@ -25,7 +26,8 @@ export function TicketPass({
   qrSize,
   expandable,
 }: Props) {
-  const {t, local, moment} = useText();
+  const {t, local} = useText();
+  const moment = useMoment();
   const holder = useAppSelector(state => selectUser(state)?.displayName);
   const eventName = local(useCatalogue()?.eventName ?? {});
   const showsCode = status !== 'void';

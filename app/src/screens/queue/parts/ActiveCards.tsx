@@ -3,12 +3,12 @@ import {useNavigation} from '@react-navigation/native';
 import {useCards} from '../../../../data/queue/hooks';
 import {useText} from '../../../hooks/useText';
 import {SettingsRow} from '../../../ui';
-import {CardSummary} from '../../queue/parts/CardSummary';
+import {CardSummary} from './CardSummary';
 
 export function ActiveCards() {
   const {t} = useText();
   const navigation = useNavigation();
-  const cards = useCards().filter(card => isActive(card.status));
+  const cards = useCards(card => isActive(card.status));
   return cards.length > 0 ? (
     cards.map(card => <CardSummary key={card.id} card={card} />)
   ) : (
