@@ -21,7 +21,7 @@ import {StaffScanScreen} from '../screens/staff/StaffScanScreen';
 import {TicketScreen} from '../screens/tickets/TicketScreen';
 import {SignInScreen} from '../screens/welcome/SignInScreen';
 import {useColors} from '../theme';
-import {linking} from './links';
+import {linking, openHeldLink} from './links';
 import {rootNavigation, type StackParams} from './routes';
 import {Tabs} from './Tabs';
 
@@ -47,7 +47,10 @@ export function Navigation() {
     <NavigationContainer
       ref={rootNavigation}
       linking={linking}
-      onReady={() => setReady(true)}
+      onReady={() => {
+        setReady(true);
+        openHeldLink();
+      }}
       documentTitle={{formatter: () => t('common.appName')}}
       theme={{
         ...DefaultTheme,
@@ -59,7 +62,13 @@ export function Navigation() {
           border: outline,
         },
       }}>
-      <Stack.Navigator screenOptions={{headerShown: false, animation: 'fade'}}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          animation: 'fade',
+          // From iOS 26, a drag to the right on the map or an artwork could otherwise go back.
+          fullScreenGestureEnabled: false,
+        }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="Circle" component={CircleScreen} />

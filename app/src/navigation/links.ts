@@ -1,58 +1,65 @@
-import {APP_SCHEME} from '@companion/core';
+import {APP_SCHEME, SIGN_IN_REDIRECT} from '@companion/core';
 import {
   getActionFromState,
   getStateFromPath,
   type LinkingOptions,
 } from '@react-navigation/native';
+import attempt from 'lodash/attempt';
+import isError from 'lodash/isError';
 import {Linking} from 'react-native';
 import {alerts} from '../device/alerts';
 import {rootNavigation, type StackParams} from './routes';
 
-export const LINK_PREFIX = `${APP_SCHEME}://`;
+const LINK_PREFIX = `${APP_SCHEME}://`;
 
-let follow: ((link: string) => void) | undefined;
 let held: string | null = null;
+let launched = false;
 
-/** In a browser, the navigator never calls `subscribe`. */
-function followInPreview(link: string) {
-  const state = getStateFromPath(
-    link.replace(LINK_PREFIX, '/'),
-    linking.config,
-  );
-  const action = state && getActionFromState(state, linking.config);
+/** A link waits for the navigator, which comes only after the age gate. */
+export function openLink(link: string) {
+  if (!rootNavigation.isReady()) {
+    held = link;
+    return;
+  }
+  const path = link.replace(LINK_PREFIX, '/');
+  const state = attempt(() => getStateFromPath(path, linking.config));
+  const action =
+    state && !isError(state) && getActionFromState(state, linking.config);
   if (action) {
     rootNavigation.dispatch(action);
   }
 }
 
-/** Until the age gate is passed there is no navigator, and a link waits for one. */
-export function openLink(link: string) {
-  if (follow) {
-    follow(link);
-  } else if (rootNavigation.isReady()) {
-    followInPreview(link);
-  } else {
-    held = link;
+export function openHeldLink() {
+  const link = held;
+  held = null;
+  if (link) {
+    openLink(link);
   }
 }
 
 Linking.addEventListener('url', ({url}) => openLink(url));
 alerts.onOpen(openLink);
 
+/** Asked again whenever Android has closed the screens and opens them anew. */
+async function getInitialURL() {
+  const url = await Linking.getInitialURL();
+  if (launched) {
+    return url;
+  }
+  launched = true;
+  // Android ended the app behind the browser, and the sign-in's verifier with it.
+  return url?.startsWith(SIGN_IN_REDIRECT)
+    ? `${LINK_PREFIX}sign-in?failed=true`
+    : ((await alerts.initialLink()) ?? url);
+}
+
 /** The same paths serve as app links and as the preview's addresses. */
 export const linking: LinkingOptions<StackParams> = {
   prefixes: [LINK_PREFIX],
-  async getInitialURL() {
-    const link = held;
-    held = null;
-    return link ?? (await alerts.initialLink()) ?? Linking.getInitialURL();
-  },
-  subscribe(listener) {
-    follow = listener;
-    return () => {
-      follow = undefined;
-    };
-  },
+  getInitialURL,
+  // The navigator's own listener would follow each link a second time.
+  subscribe: () => undefined,
   config: {
     initialRouteName: 'Tabs',
     screens: {

@@ -16,7 +16,7 @@ export type TabParams = {
 
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  SignIn: {expired?: boolean} | undefined;
+  SignIn: {expired?: boolean; failed?: boolean} | undefined;
   Circle: {circleId: string};
   /** The map, opened on one booth with the route to it. */
   BoothMap: {code: string};

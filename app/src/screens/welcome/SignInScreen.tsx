@@ -13,7 +13,7 @@ export function SignInScreen({navigation, route}: ScreenProps<'SignIn'>) {
   const store = useAppStore();
   const signedIn = useAppSelector(selectUserId) !== undefined;
   const [stage, setStage] = useState<'ready' | 'busy' | 'failed' | 'ended'>(
-    'ready',
+    route.params?.failed ? 'failed' : 'ready',
   );
   const finished = signedIn || stage === 'ended';
 
