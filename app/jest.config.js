@@ -16,14 +16,28 @@ const UNCOMPILED = [
   'supercluster',
 ];
 
-module.exports = {
-  preset: 'jest-expo',
+const onAnyPhone = {
   resolver: 'react-native-worklets/jest/resolver',
-  testMatch: ['**/*.test.{ts,tsx}'],
   setupFiles: ['react-native-gesture-handler/jestSetup', './jest/setup.js'],
   moduleNameMapper: {'^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src'},
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
   clearMocks: true,
+};
+
+module.exports = {
+  projects: [
+    {
+      ...onAnyPhone,
+      displayName: 'iOS',
+      preset: 'jest-expo',
+      testMatch: ['**/*.test.{ts,tsx}'],
+    },
+    {
+      ...onAnyPhone,
+      preset: 'jest-expo/android',
+      testMatch: ['**/screens.test.tsx'],
+    },
+  ],
   // React Native loads lazily, so a first test also pays for compiling it.
   testTimeout: 60_000,
 };

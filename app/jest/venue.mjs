@@ -3,6 +3,7 @@ import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {queueUp} from '../../e2e/support/queue.ts';
+import {planTour} from '../../e2e/support/tour.ts';
 import {stageDemo} from '../../server/src/demo/demo.ts';
 import {startDemoProvider} from '../../server/src/demo/provider.ts';
 import {startServer} from '../../server/src/server.ts';
@@ -28,8 +29,10 @@ const serve = port =>
   });
 let server = await serve(0);
 const fixtures = createFixtures(provider, () => server);
-const {booths} = await fixtures.visitor().catalogue();
+const {booths, circles} = await fixtures.visitor().catalogue();
 const boothAt = code => booths.find(booth => booth.code === code);
+const circleAt = code =>
+  circles.find(circle => circle.boothIds.includes(boothAt(code).id));
 let line;
 
 const commands = {
@@ -38,6 +41,10 @@ const commands = {
     const {me, card} = line;
     await fixtures.ticket({userId: me.id, subject: me.subject});
     return {card, token: me.token, user: await me.me()};
+  },
+  async tour() {
+    const tour = await planTour({...fixtures, boothAt, circleAt, server});
+    return tour.map(({as, screens}) => ({token: as?.token, screens}));
   },
   next: times => line.next(times),
   serve: () => line.serve(),

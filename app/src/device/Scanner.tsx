@@ -55,6 +55,8 @@ export function Scanner({active, onCode, style}: ScannerProps) {
     <Camera
       style={style}
       device={device}
+      // Android's default surface can be neither clipped nor faded.
+      implementationMode="compatible"
       isActive={active && appState === 'active'}
       outputs={[output]}
     />

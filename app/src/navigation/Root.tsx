@@ -8,7 +8,7 @@ import {usePreferences} from '../hooks/usePreferences';
 import {useWarmIndexes} from '../hooks/useWarmIndexes';
 import {i18n} from '../locales';
 import {FirstLaunch} from '../screens/welcome/FirstLaunch';
-import {ToastHost, TypefaceContext} from '../ui';
+import {TextSize, ToastHost, TypefaceContext} from '../ui';
 import {Navigation} from './Navigation';
 
 // Not in an effect, so that the first render is already in the stored language.
@@ -39,8 +39,10 @@ export function Root() {
   return (
     <TypefaceContext value={locale}>
       {admitted && <Services />}
-      {admitted ? <Navigation /> : <FirstLaunch />}
-      <ToastHost />
+      <TextSize>
+        {admitted ? <Navigation /> : <FirstLaunch />}
+        <ToastHost />
+      </TextSize>
     </TypefaceContext>
   );
 }

@@ -15,7 +15,11 @@ export function Pill({label, icon, tone = 'neutral'}: Props) {
   return (
     <Row gap="xs" style={[styles.pill, surface(useColors(), tone)]}>
       {icon && <Icon name={icon} size={14} ink={tone} />}
-      <Text variant="caption" ink={tone} style={styles.label}>
+      <Text
+        variant="caption"
+        ink={tone}
+        maxFontSizeMultiplier={1.5}
+        style={styles.label}>
         {label}
       </Text>
     </Row>

@@ -6,6 +6,7 @@ import {space, useColors} from '../theme';
 import {BackButton} from './BackButton';
 import {Fill, Row} from './Row';
 import {Text} from './Text';
+import {TextSize} from './TextSize';
 
 interface Props {
   /** With a title comes a header, and outside the tabs a back button. */
@@ -47,16 +48,18 @@ export function Screen({
           <Row style={styles.header}>
             {!isTab && <BackButton />}
             <Fill>
-              <Text
-                variant={isTab ? 'screenTitle' : 'sheetTitle'}
-                role="heading">
-                {title}
-              </Text>
-              {subtitle ? (
-                <Text variant="caption" ink="quiet" maxFontSizeMultiplier={1.3}>
-                  {subtitle}
+              <TextSize pinned>
+                <Text
+                  variant={isTab ? 'screenTitle' : 'sheetTitle'}
+                  role="heading">
+                  {title}
                 </Text>
-              ) : null}
+                {subtitle ? (
+                  <Text variant="caption" ink="quiet">
+                    {subtitle}
+                  </Text>
+                ) : null}
+              </TextSize>
             </Fill>
             {action}
           </Row>
@@ -72,7 +75,7 @@ export function Screen({
                 paddingBottom: space.md + insets.bottom,
               },
             ]}>
-            {footer}
+            <TextSize pinned>{footer}</TextSize>
           </View>
         ) : null}
       </Fill>

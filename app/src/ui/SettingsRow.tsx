@@ -1,10 +1,18 @@
 import type {ReactNode} from 'react';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {radius, space, surface, useColors, type Tone} from '../theme';
 import {Icon, type IconName} from './Icon';
 import {Fill} from './Row';
 import {Text} from './Text';
 import {Touchable, type TouchableProps} from './Touchable';
+
+/** The screen's width, at the usual text size. */
+const NARROWEST_WITH_ICON = 240;
 
 interface RowProps extends Omit<TouchableProps, 'children'> {
   icon: IconName;
@@ -26,15 +34,19 @@ export function SettingsRow({
   ...rest
 }: RowProps & {trailing?: ReactNode}) {
   const colors = useColors();
+  const {width, fontScale} = useWindowDimensions();
+  const hasRoomForIcon = width / fontScale >= NARROWEST_WITH_ICON;
   return (
     <Touchable
       aria-busy={busy}
       onPress={busy ? undefined : onPress}
       style={[styles.row, surface(colors)]}
       {...rest}>
-      <View style={[styles.tile, surface(colors, tone)]}>
-        <Icon name={icon} size={18} ink={tone} />
-      </View>
+      {hasRoomForIcon && (
+        <View style={[styles.tile, surface(colors, tone)]}>
+          <Icon name={icon} size={18} ink={tone} />
+        </View>
+      )}
       <Fill>
         <Text variant="strong">{title}</Text>
         {subtitle ? (

@@ -1,4 +1,5 @@
-import type {ReactNode} from 'react';
+import {NavigationContext} from '@react-navigation/native';
+import {useContext, useEffect, type ReactNode} from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -13,6 +14,7 @@ import {radius, space, useColors, type Tone} from '../theme';
 import {Button} from './Button';
 import {Row} from './Row';
 import {Text} from './Text';
+import {TextSize} from './TextSize';
 
 interface Props {
   title: string;
@@ -34,6 +36,12 @@ export function Sheet({title, onClose, closeLabel, confirm, children}: Props) {
   const {t} = useText();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const navigation = useContext(NavigationContext);
+  // It would stay on top of the card that a tapped alert opens.
+  useEffect(
+    () => navigation?.addListener('blur', onClose),
+    [navigation, onClose],
+  );
   return (
     <Modal
       transparent
@@ -67,21 +75,23 @@ export function Sheet({title, onClose, closeLabel, confirm, children}: Props) {
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}>
-            <Text variant="sheetTitle" role="heading">
-              {title}
-            </Text>
-            {children}
-            <Row wrap gap="sm">
-              <Button
-                kind="outlined"
-                label={
-                  closeLabel ?? t(confirm ? 'common.cancel' : 'common.close')
-                }
-                onPress={onClose}
-                style={styles.button}
-              />
-              {confirm && <Button {...confirm} style={styles.button} />}
-            </Row>
+            <TextSize>
+              <Text variant="sheetTitle" role="heading">
+                {title}
+              </Text>
+              {children}
+              <Row wrap gap="sm">
+                <Button
+                  kind="outlined"
+                  label={
+                    closeLabel ?? t(confirm ? 'common.cancel' : 'common.close')
+                  }
+                  onPress={onClose}
+                  style={styles.button}
+                />
+                {confirm && <Button {...confirm} style={styles.button} />}
+              </Row>
+            </TextSize>
           </ScrollView>
         </View>
       </KeyboardAvoidingView>

@@ -3,6 +3,7 @@ import {useAppSelector} from '../../store/hooks';
 import {useMoment} from '../hooks/useMoment';
 import {useText} from '../hooks/useText';
 import {Strip} from './Strip';
+import {TextSize} from './TextSize';
 
 /** Says that what is on screen is not live, and how old it is. Nothing while it is live. */
 export function StaleNotice({style}: Pick<ViewProps, 'style'>) {
@@ -24,11 +25,13 @@ export function StaleNotice({style}: Pick<ViewProps, 'style'>) {
       ? []
       : [t('common.lastUpdated', {time: moment(lost.syncedAt)})];
   return (
-    <Strip
-      tone="gold"
-      icon="cloud-off-outline"
-      text={[cause, ...age].join(' · ')}
-      style={style}
-    />
+    <TextSize pinned>
+      <Strip
+        tone="gold"
+        icon="cloud-off-outline"
+        text={[cause, ...age].join(' · ')}
+        style={style}
+      />
+    </TextSize>
   );
 }

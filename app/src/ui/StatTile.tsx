@@ -30,7 +30,12 @@ export function StatTile({label, value, unit, ink}: Props) {
       </Text>
       <Text variant="title" ink={ink} centred>
         {value}
-        {unit ? <Text variant="label" ink="quiet">{` ${unit}`}</Text> : null}
+        {unit ? (
+          <Text
+            variant="label"
+            ink="quiet"
+            style={styles.unit}>{` ${unit}`}</Text>
+        ) : null}
       </Text>
     </View>
   );
@@ -43,6 +48,8 @@ export function StatTiles({children}: {children: ReactNode}) {
 
 const styles = StyleSheet.create({
   tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
+  // Android would give the whole line this smaller text's height.
+  unit: {lineHeight: undefined},
   tile: {
     flexGrow: 1,
     justifyContent: 'space-between',

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View, type ViewProps} from 'react-native';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {radius, space, surface, useColors, type Tone} from '../theme';
 import {Icon, type IconName} from './Icon';
 import {Fill, Row} from './Row';
@@ -22,10 +23,12 @@ export function Strip({
   style,
   ...rest
 }: Props) {
+  const isAlert = rest.role === 'alert';
+  useAnnouncement(isAlert ? text : null);
   return (
     <View
       style={[styles.strip, surface(useColors(), tone), style]}
-      aria-live="polite"
+      aria-live={isAlert ? undefined : 'polite'}
       {...rest}>
       <Row gap="sm">
         <Icon name={icon} ink={tone} />

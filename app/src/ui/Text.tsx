@@ -1,8 +1,15 @@
 import type {Locale} from '@companion/core';
 import {createContext, useContext} from 'react';
-import {Text as NativeText, StyleSheet, type TextProps} from 'react-native';
+import {
+  Text as NativeText,
+  StyleSheet,
+  type TextProps,
+  type TextStyle,
+} from 'react-native';
 import {fontFor} from '../device/fonts';
+import {linesOf} from '../device/lines';
 import {typeScale, useColors, type Tone, type TypeVariant} from '../theme';
+import {useTextScale} from './TextSize';
 
 const THAI = /[\u0E00-\u0E7F]/;
 const THAI_LEADING = 1.5;
@@ -27,6 +34,8 @@ export function Text({
   variant = 'body',
   ink = 'text',
   centred,
+  allowFontScaling = true,
+  maxFontSizeMultiplier,
   style,
   ...rest
 }: Props) {
@@ -37,21 +46,28 @@ export function Text({
     typeof rest.children === 'object'
       ? locale === 'th'
       : THAI.test(String(rest.children));
+  const look: TextStyle = StyleSheet.flatten([
+    fontFor(locale, weight),
+    {
+      color: useInk(ink),
+      lineHeight: Math.ceil(size * (isThai ? THAI_LEADING : leading)),
+    },
+    variant === 'overline' &&
+      (locale === 'en' ? styles.capitals : styles.legible),
+    centred && styles.centred,
+    style,
+  ]);
+  const scale = useTextScale(maxFontSizeMultiplier ?? maxScale);
+  const grown = (points: number) =>
+    allowFontScaling ? points * scale : points;
+  const fontSize = grown(look.fontSize ?? size);
+  const lines = look.lineHeight
+    ? linesOf(locale, fontSize, grown(look.lineHeight))
+    : null;
   return (
     <NativeText
-      maxFontSizeMultiplier={maxScale}
-      style={[
-        fontFor(locale, weight),
-        {
-          color: useInk(ink),
-          fontSize: size,
-          lineHeight: Math.ceil(size * (isThai ? THAI_LEADING : leading)),
-        },
-        variant === 'overline' &&
-          (locale === 'en' ? styles.capitals : styles.legible),
-        centred && styles.centred,
-        style,
-      ]}
+      allowFontScaling={false}
+      style={{...look, fontSize, ...lines}}
       {...rest}
     />
   );

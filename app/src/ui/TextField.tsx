@@ -1,11 +1,13 @@
 import {useContext, useState, type ReactNode} from 'react';
 import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
 import {fontFor} from '../device/fonts';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useText} from '../hooks/useText';
 import {radius, space, TOUCH, typeScale, useColors} from '../theme';
 import {Icon} from './Icon';
 import {Fill, Row} from './Row';
 import {Text, TypefaceContext} from './Text';
+import {useTextScale} from './TextSize';
 import {Touchable} from './Touchable';
 
 interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
@@ -19,6 +21,7 @@ function Input({
   ...rest
 }: Props & {leading?: ReactNode; trailing?: ReactNode}) {
   const colors = useColors();
+  const fontSize = typeScale.body.size * useTextScale(typeScale.body.maxScale);
   const [focused, setFocused] = useState(false);
   return (
     <Row
@@ -35,14 +38,14 @@ function Input({
         aria-label={label}
         autoCapitalize="none"
         autoCorrect={false}
-        maxFontSizeMultiplier={typeScale.body.maxScale}
+        allowFontScaling={false}
         placeholderTextColor={colors.quiet}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         style={[
           styles.input,
           fontFor(useContext(TypefaceContext), 'regular'),
-          {color: colors.text},
+          {color: colors.text, fontSize},
         ]}
         {...rest}
       />
@@ -58,6 +61,7 @@ interface FieldProps extends Props {
 }
 
 export function TextField({error, action, ...input}: FieldProps) {
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <Text variant="label" ink="quiet" aria-hidden>
@@ -106,7 +110,6 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: TOUCH,
-    fontSize: typeScale.body.size,
     outlineWidth: 0,
     outlineStyle: 'solid',
   },

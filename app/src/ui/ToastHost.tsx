@@ -7,6 +7,7 @@ import {Button} from './Button';
 import {Icon} from './Icon';
 import {Fill, Row} from './Row';
 import {Text} from './Text';
+import {TextSize} from './TextSize';
 import {dismissToast, useToasts, type Toast} from './toasts';
 import {Touchable} from './Touchable';
 
@@ -66,9 +67,11 @@ export function ToastHost() {
   const top = useSafeAreaInsets().top + space.sm;
   return (
     <View style={[styles.host, {top}]}>
-      {useToasts().map(toast => (
-        <ToastCard key={toast.title + toast.body} toast={toast} />
-      ))}
+      <TextSize pinned>
+        {useToasts().map(toast => (
+          <ToastCard key={toast.title + toast.body} toast={toast} />
+        ))}
+      </TextSize>
     </View>
   );
 }

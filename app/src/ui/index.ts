@@ -24,6 +24,7 @@ export * from './StatTile';
 export * from './Strip';
 export * from './Text';
 export * from './TextField';
+export * from './TextSize';
 export * from './ToastHost';
 export * from './toasts';
 export * from './Touchable';

@@ -1,6 +1,5 @@
 import {parseRallyCode} from '@companion/core';
 import {useEffect} from 'react';
-import {AccessibilityInfo} from 'react-native';
 import {useCollectStampMutation} from '../../../data/rally/api';
 import {selectRally} from '../../../data/rally/slice';
 import {failure as failed} from '../../../store/failure';
@@ -48,9 +47,8 @@ export function RallyScanScreen({navigation}: ScreenProps<'RallyScan'>) {
   useEffect(() => {
     if (failure) {
       buzz('failure');
-      AccessibilityInfo.announceForAccessibility(explain(failure));
     }
-  }, [failure, explain]);
+  }, [failure]);
 
   return (
     <Screen title={t('common.scan')}>

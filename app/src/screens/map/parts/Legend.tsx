@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {selectAmenityKinds} from '../../../../data/floor/spots';
 import {useAppSelector} from '../../../../store/hooks';
 import {useText} from '../../../hooks/useText';
@@ -12,14 +12,15 @@ import {PLACE_ICONS} from './spotNames';
 
 interface EntryProps {
   meaning: string;
-  /** Two to a line. */
+  /** Two to a line, unless the text is large. */
   short?: boolean;
   children: ReactNode;
 }
 
 function Entry({meaning, short, children}: EntryProps) {
+  const paired = useWindowDimensions().fontScale <= 1 && short;
   return (
-    <Row gap="xs" style={[styles.entry, short && styles.short]}>
+    <Row gap="xs" style={[styles.entry, paired && styles.short]}>
       <View aria-hidden style={styles.mark}>
         {children}
       </View>

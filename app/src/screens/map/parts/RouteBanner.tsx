@@ -49,12 +49,12 @@ export function RouteBanner({journey}: {journey: Journey}) {
             {t('map.step', {step: step + 1, steps: legs.length})}
           </Text>
         )}
-        <Text variant="strong" maxFontSizeMultiplier={1.4}>
+        <Text variant="strong">
           {nextHall
             ? t('map.walkThrough', {door: to, hall: local(nextHall.name)})
             : t('map.walkTo', {name: to})}
         </Text>
-        <Text variant="small" ink="quiet" maxFontSizeMultiplier={1.4}>
+        <Text variant="small" ink="quiet">
           {t('map.from', {name: from})}
         </Text>
       </Fill>

@@ -9,7 +9,7 @@ import {useHardwareBack} from '../../../hooks/useHardwareBack';
 import {useSize} from '../../../hooks/useSize';
 import {space} from '../../../theme';
 import {useMapColors} from '../../../theme/map';
-import {Fill} from '../../../ui';
+import {Fill, TextSize} from '../../../ui';
 import {Floor, type FloorHandle} from '../floor/Floor';
 import {MapSearch} from '../search/MapSearch';
 import {SpotSheet} from '../sheet/SpotSheet';
@@ -53,7 +53,7 @@ export function VenueMap({halls, link}: Props) {
     <Fill
       onLayout={onLayout}
       style={[styles.screen, {backgroundColor: useMapColors().ground}]}>
-      <Fill aria-hidden={overlay === 'search'}>
+      <Fill collapsable={false} aria-hidden={overlay === 'search'}>
         {frame && top && (
           <Floor
             key={hall.code}
@@ -76,19 +76,21 @@ export function VenueMap({halls, link}: Props) {
         <View
           onLayout={onTopLayout}
           style={[styles.top, {paddingTop: insets.top + space.md}]}>
-          {isGuiding ? (
-            <RouteBanner journey={journey} />
-          ) : (
-            <TopBar
-              halls={halls}
-              shown={hall}
-              canGoBack={!!link}
-              onHall={journey.showHall}
-              onSearch={() => setOverlay('search')}
-              onLegend={() => setOverlay('legend')}
-            />
-          )}
-          <Notices unknownCode={journey.unknownCode} />
+          <TextSize pinned>
+            {isGuiding ? (
+              <RouteBanner journey={journey} />
+            ) : (
+              <TopBar
+                halls={halls}
+                shown={hall}
+                canGoBack={!!link}
+                onHall={journey.showHall}
+                onSearch={() => setOverlay('search')}
+                onLegend={() => setOverlay('legend')}
+              />
+            )}
+            <Notices unknownCode={journey.unknownCode} />
+          </TextSize>
         </View>
         {frame && (
           <MapControls

@@ -9,6 +9,7 @@ import {isBooth, type Spot} from '../../../../data/floor/spots';
 import {useSize} from '../../../hooks/useSize';
 import {radius, space, useColors} from '../../../theme';
 import {useMapColors} from '../../../theme/map';
+import {TextSize} from '../../../ui';
 import {JoinButton} from '../../queue/parts/JoinButton';
 import {QueueFacts} from '../../queue/parts/QueueFacts';
 import type {Journey} from '../parts/useJourney';
@@ -81,7 +82,9 @@ export function SpotSheet({
       accessibilityRole={null}
       accessibilityLabel={null}>
       <View testID="sheet" onLayout={onHeadLayout}>
-        <SheetHead spot={spot} journey={journey} />
+        <TextSize pinned>
+          <SheetHead spot={spot} journey={journey} />
+        </TextSize>
       </View>
       <BottomSheetScrollView
         key={spot.id}
