@@ -2,7 +2,8 @@ import {join} from 'node:path';
 import {LOCALES} from '@companion/core';
 import axe from 'axe-core';
 import {beforeAll, expect, test} from 'vitest';
-import {planTour, visit} from './support/tour';
+import {planTour} from './support/tour';
+import {visit} from './support/user';
 import {useShow} from './support/useShow';
 
 const show = useShow();

@@ -77,9 +77,3 @@ export async function planTour(show) {
     {screens: {signIn: '/sign-in'}},
   ];
 }
-
-/** Opens a screen, and waits for its data, pictures and fonts. */
-export async function visit(page, path) {
-  await page.goto(path, {waitUntil: 'networkidle'});
-  await page.evaluate(() => document.fonts.ready);
-}

@@ -32,3 +32,19 @@ export async function signInAs(page: Page, account: string) {
   ]);
   await provider.getByRole('link', {name: account}).click();
 }
+
+/** Launches the app on a screen, and waits for its data, pictures and fonts. */
+export async function visit(page: Page, path: string) {
+  await Promise.all([
+    page.waitForResponse('**/api/catalogue'),
+    page.goto(path),
+  ]);
+  await page.waitForFunction(
+    () =>
+      !document.querySelector('[role=progressbar]') &&
+      document.fonts.status === 'loaded' &&
+      Array.from(document.images).every(
+        image => image.complete || image.loading === 'lazy',
+      ),
+  );
+}
