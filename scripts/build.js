@@ -1,4 +1,4 @@
-// Builds dist/server and dist/preview, or only those named, where their sources have changed.
+// Builds dist/server and dist/preview, or only the one named, where their sources have changed.
 import {createHash} from 'node:crypto';
 import {
   existsSync,
@@ -55,10 +55,10 @@ const digestOf = files =>
     )
     .digest('hex');
 
-const wanted = process.argv.slice(2);
+const wanted = process.argv[2] ?? process.env.COMPANION_BUILD;
 
 for (const {name, sources, build} of TARGETS) {
-  if (wanted.length === 0 || wanted.includes(name)) {
+  if (!wanted || wanted === name) {
     const stamp = join(
       'dist',
       name,

@@ -10,6 +10,8 @@ if (
 ) {
   run(
     'Installing packages. The first time, this takes a few minutes.',
-    'npm install --include=dev --no-save --no-audit --no-fund',
+    'npm install --include=dev --no-save --no-dry-run --no-audit --no-fund',
+    // An install runs `prepare`. A real server has no use for the preview, which is slow to build.
+    {env: {...process.env, COMPANION_BUILD: 'server'}},
   );
 }

@@ -1,6 +1,13 @@
 /** Cuts Noto Sans down to each language's common characters and the app's own, into app/assets/fonts. */
 import {execFileSync} from 'node:child_process';
-import {mkdir, mkdtemp, readFile, rm, writeFile} from 'node:fs/promises';
+import {
+  copyFile,
+  mkdir,
+  mkdtemp,
+  readFile,
+  rm,
+  writeFile,
+} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {range} from 'lodash-es';
@@ -98,9 +105,6 @@ for (const {name, locale, source, text} of FONTS) {
     await writeFile(join(OUT, `${name}${suffix}.ttf`), subset);
     console.log(`${name}${suffix}.ttf: ${Math.round(subset.length / 1000)} kB`);
   }
-  await writeFile(
-    join(OUT, `${name}-OFL.txt`),
-    await readFile(join(dir, 'LICENSE_FONT')),
-  );
+  await copyFile(join(dir, 'LICENSE_FONT'), join(OUT, `${name}-OFL.txt`));
   await rm(dir, {recursive: true});
 }

@@ -7,7 +7,7 @@ export const MARGIN = 40;
 const DEPTH = 56;
 const BACKSTAGE = 16;
 
-export type Stall = Rect & {code: string};
+type Stall = Rect & {code: string};
 export type Spot = Rect & {kind: PlaceKind; name?: Five; leadsTo?: string};
 
 export interface Floor {

@@ -6,14 +6,13 @@ import type {Backend} from './db/transact';
 import {domains} from './domains';
 import {createApi, type Api} from './http/api';
 import {createApp} from './http/app';
+import {createDrain} from './http/drain';
 import {openSockets} from './realtime/sockets';
 import type {ServerSettings} from './settings';
 import {startUpkeep} from './upkeep';
 
 /** Room for a whole hall connecting in the same second. */
 const CONNECTION_BACKLOG = 4096;
-/** How long a shutdown waits for a phone that has lost its signal in mid-call. */
-const DRAIN_LIMIT_MS = 10_000;
 
 interface Extras {
   now?: () => number;
@@ -45,11 +44,14 @@ export async function startServer(
   await extend?.(app, api);
 
   const stopUpkeep = await startUpkeep(backend, sockets, app.log);
+  const drain = createDrain(app.server);
   app.addHook('preClose', async () => {
     sockets.dropPhones();
-    setTimeout(() => app.server.closeAllConnections(), DRAIN_LIMIT_MS).unref();
+    drain();
   });
   app.addHook('onClose', async () => {
+    // A handshake that was under way has opened a session since.
+    sockets.dropPhones();
     await stopUpkeep();
     await sockets.close();
     await database.db.destroy();

@@ -34,6 +34,6 @@ export async function link(code: string, options: Link) {
   console.log(
     account === undefined
       ? `Nobody has signed in as ${person} yet. The ticket (${type}, ${status}) will be theirs when they do.`
-      : `The ticket (${type}, ${status}) is now on the account of ${account} (${person}).`,
+      : `The ticket (${type}, ${status}) is now on the account of ${account ? `${account} (${person})` : person}.`,
   );
 }

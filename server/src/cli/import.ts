@@ -1,7 +1,8 @@
 import {tmpdir} from 'node:os';
+import {describeStorage} from '../db/database';
 import {importEvent, type ImportOptions} from '../import/importEvent';
 import {describeSummary} from '../import/summary';
-import {describeStorage, mayHoldData, withBackend} from '../organiser/storage';
+import {mayHoldData, withBackend} from '../organiser/storage';
 import {readStorage} from '../settings';
 
 const PROGRESS_EVERY_MS = 1000;

@@ -23,7 +23,11 @@ export function addOrganiserCommands(program: Command) {
     .command('import')
     .description('load an event folder: all of it, or nothing')
     .argument('<dir>', 'the event folder')
-    .option('--dry-run', 'show what would change, and change nothing')
+    .addOption(
+      new Option('--dry-run', 'show what would change, and change nothing')
+        // Typed without the `--` before it, npm keeps this option for itself.
+        .env('npm_config_dry_run'),
+    )
     .option('--prune', 'remove the rows that are missing from a file')
     .action(async (dir, options) =>
       (await import('./import')).importFolder(dir, options),

@@ -1,6 +1,6 @@
 import {existsSync} from 'node:fs';
 import {mkdir, writeFile} from 'node:fs/promises';
-import {join} from 'node:path';
+import {dirname, join} from 'node:path';
 import {counted} from '../import/findings';
 import {
   describeResult,
@@ -21,6 +21,7 @@ export async function auctionResults({out}: {out?: string}) {
   }
   const results = await withEvent(readStorage(), readResults);
   if (out) {
+    await mkdir(dirname(out), {recursive: true});
     await writeFile(out, await resultsWorkbook(results), PRIVATE);
     const open = results.filter(({status}) => status !== 'closed').length;
     console.log(

@@ -1,17 +1,13 @@
-import closeWithGrace from 'close-with-grace';
+import {holdsEvent, noEventIn} from '../organiser/storage';
 import {startServer} from '../server';
 import {readServerSettings} from '../settings';
-
-const SHUTDOWN_LIMIT_MS = 15_000;
-
-export const closeOnSignal = (running: {close(): Promise<void>}) =>
-  closeWithGrace({delay: SHUTDOWN_LIMIT_MS}, async ({err}) => {
-    if (err) {
-      console.error(err.stack);
-    }
-    await running.close();
-  });
+import {closeOnSignal} from './shutdown';
 
 export async function serve() {
-  closeOnSignal(await startServer(readServerSettings()));
+  const settings = readServerSettings();
+  const server = await startServer(settings);
+  closeOnSignal(server);
+  if (!(await holdsEvent(server.backend))) {
+    console.error(noEventIn(settings).message);
+  }
 }

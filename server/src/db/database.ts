@@ -1,7 +1,8 @@
 import {mkdirSync} from 'node:fs';
 import {join} from 'node:path';
 import {Kysely, Migrator} from 'kysely';
-import type {Engine} from './engine';
+import {UsageError} from '../usageError';
+import {errorCode, type Engine} from './engine';
 import {migrations} from './migrations';
 import {postgresEngine} from './postgres';
 import {sqliteEngine} from './sqlite';
@@ -21,11 +22,23 @@ export interface Database {
 export const sqliteFile = (dataDir: string) =>
   join(dataDir, 'companion.sqlite');
 
+/** Where the data is, without a password. */
+export function describeStorage({dataDir, databaseUrl}: Storage) {
+  const url = databaseUrl && URL.parse(databaseUrl);
+  return databaseUrl
+    ? `PostgreSQL${url ? ` at ${url.host}${url.pathname}` : ''}`
+    : sqliteFile(dataDir);
+}
+
 /** Opens the database and brings it up to date. */
-export async function openDatabase({
-  dataDir,
-  databaseUrl,
-}: Storage): Promise<Database> {
+export const openDatabase = (storage: Storage) =>
+  connect(storage).catch((error: Error) => {
+    throw new UsageError(
+      `Cannot open ${describeStorage(storage)}: ${error.message || errorCode(error)}. Check ${storage.databaseUrl ? 'DATABASE_URL and DATA_DIR' : 'DATA_DIR'}.`,
+    );
+  });
+
+async function connect({dataDir, databaseUrl}: Storage): Promise<Database> {
   mkdirSync(dataDir, {recursive: true, mode: 0o700});
   const engine =
     databaseUrl && databaseUrl !== ':memory:'

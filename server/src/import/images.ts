@@ -36,11 +36,9 @@ function demandInside(dir: string, path: string) {
 
 async function readInside(dir: string, written: string) {
   demandInside(dir, resolve(dir, written));
-  const path = await realpath(resolve(dir, written)).catch(() => {
-    throw new Unreadable(
-      'is not in the event folder. Capitals and the extension must match.',
-    );
-  });
+  const path = await realpath(resolve(dir, written)).catch(
+    blame('is not in the event folder. Capitals and the extension must match.'),
+  );
   demandInside(dir, path);
   const about = await stat(path);
   if (!about.isFile()) {
@@ -70,25 +68,23 @@ async function stagePicture(
   return {image: image.file, thumbnail: thumbnail.file, ...size};
 }
 
-function mentionsIn({halls, circles, artworks}: Folder) {
-  const of = <Column extends string>(
-    use: ImageUse,
-    column: Column,
-    entries: ({at: Spot} & Record<
-      NoInfer<Column>,
-      string | null | undefined
-    >)[] = [],
-  ) =>
-    entries.flatMap(entry => {
-      const path: string | null | undefined = entry[column];
-      return path ? {at: entry.at, column, use, path} : [];
-    });
-  return [
-    ...of('floor', 'image', halls?.entries),
-    ...of('banner', 'banner', circles?.entries),
-    ...of('artwork', 'image', artworks?.entries),
-  ];
-}
+const mention = (
+  at: Spot,
+  column: string,
+  use: ImageUse,
+  path?: string | null,
+) => (path ? [{at, column, use, path}] : []);
+
+const mentionsIn = ({halls, circles, artworks}: Folder) =>
+  [
+    halls?.entries.map(({at, image}) => mention(at, 'image', 'floor', image)),
+    circles?.entries.map(({at, banner}) =>
+      mention(at, 'banner', 'banner', banner),
+    ),
+    artworks?.entries.map(({at, image}) =>
+      mention(at, 'image', 'artwork', image),
+    ),
+  ].flatMap((mentions = []) => mentions.flat());
 
 /** Checks every image that the folder names, and stages those that the media folder lacks. */
 export async function stagePictures(

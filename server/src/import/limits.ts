@@ -17,6 +17,8 @@ export const LIMITS = {
   imagePixels: 100_000_000,
   /** Android refuses to draw a larger bitmap. */
   floorPixels: 25_000_000,
+  /** WebP's longest. */
+  floorSide: 16_383,
 };
 
 export function demandSize(bytes: number, limit: number, verb = 'is') {

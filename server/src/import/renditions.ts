@@ -12,7 +12,8 @@ interface Rendition {
 }
 
 const FORMATS = ['png', 'jpeg', 'webp', 'gif'];
-const LIGHT_BYTES = 200_000;
+/** Up to these sizes, a file is not worth compressing again. */
+const LIGHT_BYTES = {floor: 1_000_000, banner: 200_000, artwork: 200_000};
 
 const within = (side: number): ResizeOptions => ({
   width: side,
@@ -47,6 +48,11 @@ export async function renditionsOf(source: Buffer, use: ImageUse) {
       `is ${width} × ${height} pixels. The limit is ${maxPixels / 1e6} megapixels.`,
     );
   }
+  if (use === 'floor' && Math.max(width, height) > LIMITS.floorSide) {
+    throw new Unreadable(
+      `is ${width} × ${height} pixels. The limit for a side is ${LIMITS.floorSide}.`,
+    );
+  }
 
   const digest = createHash('sha256').update(source);
   const nameOf = (size?: ResizeOptions) =>
@@ -73,18 +79,17 @@ export async function renditionsOf(source: Buffer, use: ImageUse) {
         .toBuffer()
         .then(() => source),
   };
-  const bare = !exif && !xmp;
+  const lean = !exif && !xmp && source.length < LIGHT_BYTES[use];
 
   if (use === 'floor') {
-    const image = bare && /png|webp/.test(format) ? asGiven : webp();
+    const image = lean && /png|webp/.test(format) ? asGiven : webp();
     return {image, thumbnail: image, width, height};
   }
   const {side, thumbnail} = SIZES[use];
   const shrink = Math.min(1, side / Math.max(width, height));
-  const light =
-    format === 'webp' && shrink === 1 && source.length < LIGHT_BYTES;
   return {
-    image: bare && light ? asGiven : webp(within(side)),
+    image:
+      lean && format === 'webp' && shrink === 1 ? asGiven : webp(within(side)),
     thumbnail: webp(thumbnail),
     width: Math.max(1, Math.round(width * shrink)),
     height: Math.max(1, Math.round(height * shrink)),

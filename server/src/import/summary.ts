@@ -13,7 +13,7 @@ const OUTCOMES = {
 type Outcome = keyof typeof OUTCOMES;
 
 /** The rows of each outcome, by code or key. */
-export type TableSummary = Record<Outcome, string[]> & {unchanged: number};
+type TableSummary = Record<Outcome, string[]> & {unchanged: number};
 
 export interface ImportSummary {
   /** Of the files that the folder has. */

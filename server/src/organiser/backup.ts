@@ -1,11 +1,11 @@
 // A backup is a .tar.gz of a SQLite data folder, whichever engine it came from, so it restores to either.
 import {existsSync} from 'node:fs';
 import {mkdir, open, rename, symlink} from 'node:fs/promises';
-import {dirname, resolve} from 'node:path';
+import {dirname, resolve, sep} from 'node:path';
 import {sql} from 'kysely';
 import * as tar from 'tar';
 import {mediaDir} from '../catalogue/media';
-import {sqliteFile, type Storage} from '../db/database';
+import {describeStorage, sqliteFile, type Storage} from '../db/database';
 import {errorCode} from '../db/engine';
 import {transact, type Backend} from '../db/transact';
 import {leaveSignal} from '../realtime/signals';
@@ -17,7 +17,7 @@ import {
   sqlitePages,
 } from './copyTables';
 import {moveFiles, withScratchDir} from './scratch';
-import {describeStorage, withBackend, withEvent} from './storage';
+import {withBackend, withEvent} from './storage';
 
 const DATABASE_ENTRY = sqliteFile('');
 const MEDIA_ENTRY = mediaDir('');
@@ -41,6 +41,14 @@ async function snapshot({db, engine}: Backend, dataDir: string) {
 export async function backUp(storage: Storage, file: string) {
   if (existsSync(file)) {
     throw new UsageError(`${file} already exists. Name a new file.`);
+  }
+  if (/[\\/]$/.test(file)) {
+    throw new UsageError(`Name a file, such as ${file}saturday.tgz.`);
+  }
+  if (resolve(file).startsWith(mediaDir(storage.dataDir) + sep)) {
+    throw new UsageError(
+      `Anyone can download what is in ${mediaDir(storage.dataDir)}. Save the backup elsewhere.`,
+    );
   }
   await withEvent(storage, backend =>
     withScratchDir(dirname(resolve(file)), async scratch => {
@@ -106,7 +114,7 @@ async function unpack(file: string, dataDir: string) {
         (path === DATABASE_ENTRY || dirname(path) === MEDIA_ENTRY),
     })
     .catch((error: unknown) => {
-      throw /^(TAR|Z)_/.test(errorCode(error)) ? damaged : error;
+      throw /^(TAR_|Z_|EISDIR)/.test(errorCode(error)) ? damaged : error;
     });
   if (!existsSync(sqliteFile(dataDir))) {
     throw damaged;

@@ -1,4 +1,5 @@
-import {mkdir, mkdtemp, readdir, rename, rm} from 'node:fs/promises';
+import {mkdtempSync, rmSync} from 'node:fs';
+import {mkdir, readdir, rename} from 'node:fs/promises';
 import {join} from 'node:path';
 
 /** Lends a private folder. What is made there can be moved into `parent` in one step. */
@@ -7,11 +8,14 @@ export async function withScratchDir<Result>(
   run: (dir: string) => Promise<Result>,
 ): Promise<Result> {
   await mkdir(parent, {recursive: true});
-  const dir = await mkdtemp(join(parent, '.companion-'));
+  const dir = mkdtempSync(join(parent, '.companion-'));
+  const remove = () => rmSync(dir, {recursive: true, force: true});
+  process.on('exit', remove);
   try {
     return await run(dir);
   } finally {
-    await rm(dir, {recursive: true});
+    process.off('exit', remove);
+    remove();
   }
 }
 

@@ -1,5 +1,10 @@
 import {existsSync} from 'node:fs';
-import {openDatabase, sqliteFile, type Storage} from '../db/database';
+import {
+  describeStorage,
+  openDatabase,
+  sqliteFile,
+  type Storage,
+} from '../db/database';
 import {commandBackend, type Backend} from '../db/transact';
 import {UsageError} from '../usageError';
 
@@ -15,34 +20,29 @@ export async function withBackend<Result>(
   }
 }
 
-/** Where the data is, without a password. */
-export function describeStorage({dataDir, databaseUrl}: Storage) {
-  const url = databaseUrl && URL.parse(databaseUrl);
-  return databaseUrl
-    ? `PostgreSQL${url ? ` at ${url.host}${url.pathname}` : ''}`
-    : sqliteFile(dataDir);
-}
-
 export const mayHoldData = ({dataDir, databaseUrl}: Storage) =>
   Boolean(databaseUrl) || existsSync(sqliteFile(dataDir));
+
+export const holdsEvent = async ({db}: Backend) =>
+  Boolean(await db.selectFrom('event').select('id').executeTakeFirst());
+
+export const noEventIn = (storage: Storage) =>
+  new UsageError(
+    `No event has been imported into ${describeStorage(storage)}. Check DATA_DIR and DATABASE_URL.`,
+  );
 
 /** For commands that would seem to succeed on an empty database, as when they are run from the wrong folder. */
 export async function withEvent<Result>(
   storage: Storage,
   run: (backend: Backend) => Promise<Result>,
 ): Promise<Result> {
-  const noEvent = () =>
-    new UsageError(
-      `No event has been imported into ${describeStorage(storage)}. Check DATA_DIR and DATABASE_URL.`,
-    );
   if (!mayHoldData(storage)) {
-    throw noEvent();
+    throw noEventIn(storage);
   }
   return withBackend(storage, async backend => {
-    await backend.db
-      .selectFrom('event')
-      .select('id')
-      .executeTakeFirstOrThrow(noEvent);
+    if (!(await holdsEvent(backend))) {
+      throw noEventIn(storage);
+    }
     return run(backend);
   });
 }

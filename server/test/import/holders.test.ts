@@ -51,6 +51,33 @@ describe.each(engines)(
       },
     );
 
+    scenario(
+      'the file can take back a "used" of its own, but not one from the gate',
+      async venue => {
+        const crew = await venue.attendee({subject: 'crew'});
+        const scan = async code => (await crew.scan({body: {code}})).result;
+        await scan('100234');
+        await venue.load(edited('tickets.csv', /valid/g, 'used'));
+        expect(await scan('T-2')).toBe('already_used');
+        await venue.load(SHEETS);
+        expect([await scan('100234'), await scan('T-2')]).toEqual([
+          'already_used',
+          'valid',
+        ]);
+      },
+    );
+
+    scenario(
+      "a deleted person's grant is gone until an import gives it anew, by name",
+      async venue => {
+        await (await venue.attendee({subject: 'crew'})).deleteMe();
+        const crew = await venue.attendee({subject: 'crew'});
+        expect((await crew.me()).role).toBe('attendee');
+        expect((await venue.load(SHEETS)).tables.staff.added).toEqual(['crew']);
+        expect((await crew.me()).role).toBe('staff');
+      },
+    );
+
     scenario("the desk's link outlasts the file", async venue => {
       const bo = await venue.attendee({email: 'bo@example.com'});
       const di = await venue.attendee();

@@ -1,4 +1,4 @@
-import {readFile, symlink} from 'node:fs/promises';
+import {readFile, stat, symlink} from 'node:fs/promises';
 import {join} from 'node:path';
 import sharp from 'sharp';
 import {expect, test} from 'vitest';
@@ -25,6 +25,27 @@ test('a floor plan is served as drawn, from a path written on Windows', async ()
   expect(
     await readFile(join(mediaDir(dataDir), tables.halls[0].image)),
   ).toEqual(PNG);
+});
+
+test('a heavy scan of a floor plan is compressed for phones, at the same size', async () => {
+  const scan = await sharp({
+    create: {
+      width: 900,
+      height: 700,
+      channels: 3,
+      noise: {type: 'gaussian', mean: 240, sigma: 8},
+    },
+  })
+    .png()
+    .toBuffer();
+  const {tables, dataDir} = await tryImport({
+    'halls.csv': hallWith('scan.png'),
+    'scan.png': scan,
+  });
+  const [hall] = tables.halls;
+  const {size} = await stat(join(mediaDir(dataDir), hall.image));
+  expect(hall).toMatchObject({width: 900, height: 700});
+  expect(size).toBeLessThan(scan.length / 4);
 });
 
 test("a phone's photograph is turned upright, made smaller and stripped of its metadata", async () => {
@@ -61,6 +82,10 @@ test.each([
   [
     'is 6000 × 4200 pixels. The limit is 25 megapixels',
     () => picture(6000, 4200).jpeg().toBuffer(),
+  ],
+  [
+    'is 17000 × 100 pixels. The limit for a side is 16383',
+    () => picture(17_000, 100).jpeg().toBuffer(),
   ],
 ])('a floor plan that %s is refused', async (message, content) => {
   const {problems} = await tryImport({

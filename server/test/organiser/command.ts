@@ -1,6 +1,7 @@
 import {execFile} from 'node:child_process';
 import {dirname} from 'node:path';
 import {afterAll, beforeAll, expect} from 'vitest';
+import {folderOf} from '../import/folder';
 import {bundle} from '../support/process';
 
 /** The bundled program, for the surrounding suite. `run` gives its exit code and all that it printed. */
@@ -13,6 +14,13 @@ export function useCommand() {
 
   return {
     file: () => bundled.file,
+    /** A folder in which `npm run companion` runs it. */
+    project: () =>
+      folderOf({
+        'package.json': JSON.stringify({
+          scripts: {companion: `node "${bundled.file}"`},
+        }),
+      }),
     run: ({dataDir = '', databaseUrl = ''}, ...args) =>
       new Promise(resolve =>
         execFile(

@@ -57,7 +57,7 @@ describe.each(engines)('on $engine', ({newDatabase}) => {
         ),
       );
 
-      const out = join(await folderOf(), 'results.xlsx');
+      const out = join(await folderOf(), 'new/results.xlsx');
       await results('--out', out);
       expect((await readSheet(out))[1]).toEqual([
         ...['lot1', 'Moon Fox', 'Crème Fox', 'closed', '2020-03-06 16:00'],

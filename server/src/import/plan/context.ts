@@ -3,6 +3,7 @@ import type {EntryOf, FileName, Folder} from '../files';
 import {quote, type Findings, type Spot} from '../findings';
 import {foldKey, idFor} from '../ids';
 import type {Pictures} from '../images';
+import {TURNED_INTO_NUMBER} from '../read/text';
 import type {AnyRow, Stored, StoredRow} from '../stored';
 
 /** The columns that an import sets. One that is left undefined keeps its stored value. */
@@ -87,12 +88,19 @@ export function createContext(sources: Sources) {
       const entries = (folder[name]?.entries ?? []) as EntryOf<Name>[];
       return distinct(entries, keyColumn(name), entry =>
         keyIn(name, entry),
-      ).map(entry => ({
-        entry,
-        id: identify(name, keyIn(name, entry)),
-        before: storedByKey(name).get(keyIn(name, entry)) as
-          StoredRow<Name> | undefined,
-      }));
+      ).map(entry => {
+        const key = keyIn(name, entry);
+        const before = storedByKey(name).get(key) as
+          StoredRow<Name> | undefined;
+        // Alone, `3.0` may be a hall's real code.
+        if (!before && storedByKey(name).has(key.replace(/\.0+$/, ''))) {
+          findings.problem(
+            {...entry.at, column: keyColumn(name)},
+            `${quote(key)} ${TURNED_INTO_NUMBER}`,
+          );
+        }
+        return {entry, id: identify(name, key), before};
+      });
     },
 
     /** The id of the row that a cell names, which must exist once the import is done. */

@@ -74,7 +74,8 @@ export function draftTickets({
         id: before?.id ?? exactId('tickets', entry.code),
         code: entry.code,
         type: entry.type,
-        ...(before?.status !== 'used' && {
+        // The file can take back its own "used", but never the gate's.
+        ...(!before?.usedAt && {
           status: ifGiven(entry.status, status => status ?? 'valid'),
         }),
         ...(!before?.deskManaged && holderOf(entry, before)),

@@ -1,5 +1,5 @@
 import {readdir} from 'node:fs/promises';
-import {join, parse} from 'node:path';
+import {join, parse, resolve} from 'node:path';
 import {UsageError} from '../../usageError';
 import {FILE_NAMES, FILES, type FileName, type Folder} from '../files';
 import type {Findings} from '../findings';
@@ -18,7 +18,7 @@ export async function readFolder(
   onProgress: (step: string) => void,
 ): Promise<Folder> {
   const listing = await readdir(dir).catch(() => {
-    throw new UsageError(`${dir} is not a folder that can be read.`);
+    throw new UsageError(`${resolve(dir)} is not a folder that can be read.`);
   });
   const files = listing.filter(file => SPREADSHEET.test(file)).sort();
   if (!files.some(file => wanted.some(name => name === tableIn(file)))) {
@@ -37,6 +37,9 @@ export async function readFolder(
       );
       continue;
     }
+    if (!wanted.includes(name)) {
+      continue;
+    }
     const [first] = files.filter(
       other => tableIn(other) === name && READABLE.test(other),
     );
@@ -48,7 +51,7 @@ export async function readFolder(
       folder[name] = {file, entries: []};
     } else if (file !== first && READABLE.test(file)) {
       findings.problem({file}, `holds the same table as ${first}. Keep one.`);
-    } else if (file === first && wanted.includes(name)) {
+    } else if (file === first) {
       onProgress(`Reading ${file}`);
       folder[name] = await readTable<never>(
         join(dir, file),

@@ -8,7 +8,7 @@ import {demandSize, LIMITS} from '../limits';
 
 export type Cell = string | Date;
 
-export interface Grid {
+interface Grid {
   rows: Cell[][];
   /** Absent for a workbook. */
   separator?: string;

@@ -1,5 +1,5 @@
 export type DecimalMark = '.' | ',';
-export type DateOrder = 'day first' | 'month first';
+type DateOrder = 'day first' | 'month first';
 
 /** The ways in which a file may be writing numbers and dates, given all that is in it. */
 export interface Habits {

@@ -6,7 +6,7 @@ import type {Cell} from './grid';
 import {letters, trimmed} from './text';
 
 /** A header cell that names one of the table's columns. */
-export interface Heading {
+interface Heading {
   index: number;
   name: string;
   language?: Locale;

@@ -43,12 +43,12 @@ export const paragraph = (text: string) =>
     .replace(/\r\n?/g, '\n')
     .replace(/[^\S\n\u3000]+/g, ' ');
 
+export const TURNED_INTO_NUMBER =
+  'is a code that a spreadsheet turned into a number. Format the column as Text, then paste the codes again from their source.';
+
 export const codeOf = (maxLength: number) => (text: string) =>
   REFORMATTED.test(text)
-    ? refuse(
-        text,
-        'is a code that a spreadsheet turned into a number. Format the column as Text, then paste the codes again from their source.',
-      )
+    ? refuse(text, TURNED_INTO_NUMBER)
     : lineOf(maxLength)(text);
 
 export const key = codeOf(LIMITS.keyLength);

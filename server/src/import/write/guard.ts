@@ -59,12 +59,12 @@ export async function guardHoldings(
     }
   }
 
-  for (const {code, status, deskManaged, subject, email} of changes.tickets
+  for (const {code, usedAt, deskManaged, subject, email} of changes.tickets
     .removed) {
-    if (status === 'used' || (deskManaged && (subject ?? email))) {
+    if (usedAt || (deskManaged && (subject ?? email))) {
       refuse(
         'tickets',
-        `--prune cannot remove ${code}, which was ${status === 'used' ? 'used at the gate' : 'linked at the desk'}. Put its row back.`,
+        `--prune cannot remove ${code}, which was ${usedAt ? 'used at the gate' : 'linked at the desk'}. Put its row back.`,
       );
     }
   }
