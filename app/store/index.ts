@@ -59,7 +59,8 @@ const createReducer = () =>
     alertAccess: alertAccessSlice.reducer,
     api: api.reducer,
     auction: auctionSlice.reducer,
-    catalogue: kept('catalogue', catalogueSlice.reducer),
+    // Each launch writes back what it read, which can wait until the first screen is up.
+    catalogue: kept('catalogue', catalogueSlice.reducer, {throttle: 400}),
     connection: kept('connection', connectionSlice.reducer, {
       whitelist: ['syncedAt', 'clockOffset'],
     }),
