@@ -51,7 +51,7 @@ export async function planTour(show) {
         circles: '/circles',
         circle: `/circle/${show.circleAt('A-03').id}`,
         map: '/map',
-        route: '/booth/C-12',
+        route: '/booth/E-03',
         tickets: '/tickets',
         ticket: `/ticket/${(await attendee.myTickets())[0].id}`,
         waiting: `/card/${waiting.id}`,

@@ -1,6 +1,6 @@
 import {afterAll, afterEach, beforeAll, expect} from 'vitest';
-import {createFixtures} from '../../server/test/support/fixtures';
 import {openShow} from './show';
+import {withFixtures} from './withFixtures';
 
 /** A show for the surrounding suite, with the server tests' fixtures on it. An uncaught error in a page fails the test. */
 export function useShow(eventDir = () => undefined) {
@@ -8,18 +8,7 @@ export function useShow(eventDir = () => undefined) {
 
   beforeAll(async () => {
     const show = await openShow(await eventDir());
-    Object.setPrototypeOf(suite, show);
-    Object.assign(
-      suite,
-      createFixtures(show.provider, () => show.server),
-    );
-    const catalogue = await suite.visitor().catalogue();
-    const boothAt = code => catalogue.booths.find(booth => booth.code === code);
-    const circleAt = code =>
-      catalogue.circles.find(circle =>
-        circle.boothIds.includes(boothAt(code).id),
-      );
-    Object.assign(suite, {catalogue, boothAt, circleAt});
+    Object.setPrototypeOf(suite, await withFixtures(show));
   });
 
   afterEach(async () => {
