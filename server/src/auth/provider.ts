@@ -30,6 +30,10 @@ async function ask<Reply>(
         ...init,
         redirect: 'error',
         signal: AbortSignal.timeout(PROVIDER_TIMEOUT_MS),
+      }).catch((error: Error) => {
+        // Its own message is only "fetch failed".
+        const {code, message} = (error.cause ?? error) as NodeJS.ErrnoException;
+        throw new Error(`${url} cannot be reached: ${message || code}`);
       }),
     );
   } catch (error) {

@@ -101,3 +101,7 @@ test('an interrupted backup leaves no copy of the database behind', async () => 
   await once(backup, 'exit');
   expect(await readdir(cwd)).toEqual([]);
 });
+
+test('the demo says how to build its preview', async () => {
+  expect(await run({}, 'demo')).toEqual(fails('Run: npm start'));
+});

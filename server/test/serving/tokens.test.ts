@@ -10,6 +10,7 @@ import {createAccountService} from '../../src/auth/accountService';
 import {DEMO_CLIENT_ID} from '../../src/demo/provider';
 import {createClient} from '../support/client';
 import {CONSENT} from '../support/fixtures';
+import {freePort} from '../support/postgres';
 import {useVenue} from '../support/venue';
 
 const venue = useVenue();
@@ -120,4 +121,11 @@ describe('an opaque token', () => {
       identify({client: {...venue.provider.oidc.client, secret: 'wrong'}}),
     ).rejects.toThrow('unavailable');
   });
+});
+
+test('an issuer that cannot be reached is named for the log, with the reason', async () => {
+  const issuer = `http://127.0.0.1:${await freePort()}`;
+  const accounts = createAccountService({...venue.provider.oidc, issuer});
+  const {cause} = await accounts.identify('any').catch(error => error);
+  expect(String(cause)).toMatch(new RegExp(`${issuer}.*ECONNREFUSED`));
 });
