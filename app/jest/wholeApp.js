@@ -31,6 +31,7 @@ export function wholeApp() {
     require('../data/connection/services'),
     'runServices',
   );
+  const intervals = jest.spyOn(globalThis, 'setInterval');
   let server;
   let running;
 
@@ -50,6 +51,8 @@ export function wholeApp() {
     services.mock.results.forEach(({value: stop}) => stop());
     running?.persistor.pause();
     await running?.persistor.flush();
+    // A flush leaves redux-persist's timer running, for longer than Jest waits for a worker to exit.
+    intervals.mock.results.forEach(({value}) => clearInterval(value));
   }
 
   beforeAll(async () => {
@@ -65,7 +68,10 @@ export function wholeApp() {
     await kill();
     dismissAllToasts();
   });
-  afterAll(() => server.disconnect());
+  afterAll(async () => {
+    server.disconnect();
+    await once(server, 'exit');
+  });
 
   return {
     venue,
