@@ -4,6 +4,7 @@ import {radius, space, surface, TOUCH, useColors} from '../theme';
 import {Icon, type IconName} from './Icon';
 import {Row} from './Row';
 import {Text} from './Text';
+import {TextSize} from './TextSize';
 import {Touchable} from './Touchable';
 
 interface Props {
@@ -33,7 +34,7 @@ export function Chip({label, icon, active, onPress, role = 'checkbox'}: Props) {
         {(active || icon) && (
           <Icon name={active || !icon ? 'check' : icon} size={16} ink={ink} />
         )}
-        <Text variant="label" ink={ink}>
+        <Text variant="label" ink={ink} style={styles.label}>
           {label}
         </Text>
       </Row>
@@ -49,7 +50,7 @@ export function ChipRow({children}: {children: ReactNode}) {
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
       contentContainerStyle={styles.row}>
-      {children}
+      <TextSize pinned>{children}</TextSize>
     </ScrollView>
   );
 }
@@ -57,6 +58,7 @@ export function ChipRow({children}: {children: ReactNode}) {
 const styles = StyleSheet.create({
   target: {minHeight: TOUCH, justifyContent: 'center'},
   chip: {minHeight: 38, paddingHorizontal: 14, borderRadius: radius.round},
+  label: {flexShrink: 1},
   scroller: {flexGrow: 0, flexShrink: 0},
   row: {gap: space.sm, paddingHorizontal: space.margin},
 });

@@ -1,6 +1,5 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {space} from '../theme';
 import {BackButton} from './BackButton';
 import type {Source} from './EmptyState';
@@ -32,10 +31,9 @@ export function DetailScreen({
   children,
 }: Props) {
   const height = Math.min(BANNER_HEIGHT, useWindowDimensions().height / 3);
-  const top = useSafeAreaInsets().top + space.lg;
   return (
-    <Screen bleed footer={footer}>
-      <Row style={[styles.controls, {top}]}>
+    <Screen footer={footer}>
+      <Row style={styles.controls}>
         <BackButton />
         {action}
       </Row>
@@ -57,6 +55,7 @@ const styles = StyleSheet.create({
   controls: {
     position: 'absolute',
     zIndex: 1,
+    top: space.lg,
     left: space.margin,
     right: space.margin,
     justifyContent: 'space-between',

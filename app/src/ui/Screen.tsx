@@ -16,25 +16,16 @@ interface Props {
   action?: ReactNode;
   /** Pinned at the bottom. */
   footer?: ReactNode;
-  /** Lets the content run under the status bar. */
-  bleed?: boolean;
   children: ReactNode;
 }
 
 /** The frame of every screen. It does not scroll: put a `Scroll` or a `List` in it. */
-export function Screen({
-  title,
-  subtitle,
-  action,
-  footer,
-  bleed,
-  children,
-}: Props) {
+export function Screen({title, subtitle, action, footer, children}: Props) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const clear = {
-    paddingTop: bleed ? 0 : insets.top,
+    paddingTop: insets.top,
     paddingBottom: isTab || footer ? 0 : insets.bottom,
     paddingLeft: insets.left,
     paddingRight: insets.right,
@@ -42,6 +33,8 @@ export function Screen({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the home bar, and may cover the room left for it.
+      keyboardVerticalOffset={isTab ? 0 : -insets.bottom}
       style={[styles.screen, {backgroundColor: colors.page}]}>
       <Fill style={clear}>
         {title !== undefined && (

@@ -52,6 +52,7 @@ export function Sheet({title, onClose, closeLabel, confirm, children}: Props) {
       onRequestClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         style={[
           styles.scrim,
           {backgroundColor: colors.scrim, paddingTop: insets.top},

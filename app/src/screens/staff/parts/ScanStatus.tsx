@@ -1,11 +1,6 @@
 import compact from 'lodash/compact';
-import {useEffect} from 'react';
-import {
-  AccessibilityInfo,
-  ActivityIndicator,
-  StyleSheet,
-  View,
-} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useText} from '../../../hooks/useText';
 import {space, useColors} from '../../../theme';
 import {Button, Card, Fill, Icon, Row, StaleNotice, Text} from '../../../ui';
@@ -29,7 +24,7 @@ function VerdictCard({verdict}: {verdict: Verdict}) {
   const passed = verdict.result === 'valid';
   const ink = passed ? 'onFill' : tone;
   const spoken = compact([name, cause, subject]).join('. ');
-  useEffect(() => AccessibilityInfo.announceForAccessibility(spoken), [spoken]);
+  useAnnouncement(spoken);
   return (
     <Card
       accessible
@@ -69,12 +64,13 @@ export function ScanStatus({boothId, scanning}: Props) {
   const colors = useColors();
   const booth = useBoothTitle(boothId);
   const {inHand, current, busy, failure, retry} = scanning;
+  useAnnouncement(failure && explain(failure));
   if (current) {
     return <VerdictCard verdict={current} />;
   }
   if (failure) {
     return (
-      <Card role="alert" aria-live="assertive" style={styles.panel}>
+      <Card role="alert" style={styles.panel}>
         <Row>
           <Icon name="cloud-off-outline" size={40} ink="gold" />
           <Fill>
