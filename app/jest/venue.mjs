@@ -4,10 +4,10 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {queueUp} from '../../e2e/support/queue.ts';
 import {planTour} from '../../e2e/support/tour.ts';
+import {withFixtures} from '../../e2e/support/withFixtures.ts';
 import {stageDemo} from '../../server/src/demo/demo.ts';
 import {startDemoProvider} from '../../server/src/demo/provider.ts';
 import {startServer} from '../../server/src/server.ts';
-import {createFixtures} from '../../server/test/support/fixtures.ts';
 
 const dataDir = mkdtempSync(join(tmpdir(), 'companion-jest-'));
 process.on('disconnect', () => {
@@ -27,30 +27,25 @@ const serve = port =>
     oidc: provider.oidc,
     logLevel: 'silent',
   });
-let server = await serve(0);
-const fixtures = createFixtures(provider, () => server);
-const {booths, circles} = await fixtures.visitor().catalogue();
-const boothAt = code => booths.find(booth => booth.code === code);
-const circleAt = code =>
-  circles.find(circle => circle.boothIds.includes(boothAt(code).id));
+const show = await withFixtures({provider, server: await serve(0)});
 let line;
 
 const commands = {
   async queueUp(ahead) {
-    line = await queueUp({...fixtures, boothAt}, ahead);
+    line = await queueUp(show, ahead);
     const {me, card} = line;
-    await fixtures.ticket({userId: me.id, subject: me.subject});
+    await show.ticket({userId: me.id, subject: me.subject});
     return {card, token: me.token, user: await me.me()};
   },
   async tour() {
-    const tour = await planTour({...fixtures, boothAt, circleAt, server});
+    const tour = await planTour(show);
     return tour.map(({as, screens}) => ({token: as?.token, screens}));
   },
   next: times => line.next(times),
   serve: () => line.serve(),
-  goDown: () => server.close(),
+  goDown: () => show.server.close(),
   async comeBack() {
-    server = await serve(Number(new URL(server.url).port));
+    show.server = await serve(Number(new URL(show.server.url).port));
   },
   asHolder: (call, input) => line.me[call](input),
 };
@@ -58,4 +53,4 @@ const commands = {
 process.on('message', async ([name, ...input]) =>
   process.send((await commands[name](...input)) ?? null),
 );
-process.send(server.url);
+process.send(show.server.url);

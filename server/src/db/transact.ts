@@ -28,17 +28,15 @@ export async function transact<Result>(
   for (let attempt = 1; ; attempt++) {
     const outbox = new Outbox();
     try {
-      const result = await backend.db
-        .transaction()
-        .execute(db =>
-          run({
-            db,
-            lock: engine.lock,
-            insertAll: engine.insertAllIn(db),
-            now,
-            outbox,
-          }),
-        );
+      const result = await backend.db.transaction().execute(db =>
+        run({
+          db,
+          lock: engine.lock,
+          insertAll: engine.insertAllIn(db),
+          now,
+          outbox,
+        }),
+      );
       backend.deliver(outbox.messages);
       return result;
     } catch (error) {
