@@ -1,6 +1,4 @@
 import {expect, test} from 'vitest';
-import {transact} from '../server/src/db/transact';
-import {announce} from '../server/src/notifications/announcements';
 import {
   moveApp,
   tapNotification,
@@ -8,6 +6,7 @@ import {
   tray,
   watchAlerts,
 } from './support/alerts';
+import {announce} from './support/announce';
 import {queueUp} from './support/queue';
 import {takeSignal} from './support/signal';
 import {sees, seesNo, tap, text} from './support/user';
@@ -26,9 +25,7 @@ async function watchedPhone(path, options) {
 }
 
 const publish = (category, en, circleId?) =>
-  transact(show.server.backend, work =>
-    announce(work, {category, title: {en}, body: {}, circleId}),
-  );
+  announce(show, {category, title: {en}, circleId});
 
 test('a notification that arrives three times gives one alert and one inbox item, also after a restart', async () => {
   const {me, card, path, next} = await queueUp(show, 3);

@@ -1,7 +1,7 @@
 import {expect, test} from 'vitest';
 import {openLine} from '../server/test/support/line';
-import {calledCard, drumOn, feelBuzzes, serving} from './support/staff';
-import {control, sees, tap, text} from './support/user';
+import {calledCard, feelBuzzes, serving} from './support/staff';
+import {control, drumOn, sees, tap, text} from './support/user';
 import {useShow} from './support/useShow';
 
 const show = useShow();

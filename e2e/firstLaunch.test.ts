@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {control, sees, signInAs, tap, text} from './support/user';
+import {control, drumOn, sees, signInAs, tap, text} from './support/user';
 import {useShow} from './support/useShow';
 
 const show = useShow();
@@ -63,6 +63,13 @@ test('nothing is sent before both boxes are ticked, and analytics starts off', a
   expect(await control(page, 'Continue').isDisabled()).toBe(true);
   expect(await page.getByRole('switch').isChecked()).toBe(false);
   expect(calls).toEqual([]);
+});
+
+test('a double tap on a language does not give the consent that comes to lie under it', async () => {
+  const page = await show.phone('/', {fresh: true});
+  await drumOn(control(page, '简体中文'), 2);
+  await page.getByRole('switch', {checked: false}).tap();
+  await page.getByRole('switch', {checked: true}).waitFor();
 });
 
 test('an action that needs an account asks for sign-in, then carries on', async () => {

@@ -1,4 +1,4 @@
-import type {Locator, Page} from 'playwright-core';
+import type {Page} from 'playwright-core';
 import {tap} from './user';
 
 /** Waits for the console to show this number as the one being served. */
@@ -7,19 +7,6 @@ export const serving = (page: Page, number: number) =>
 
 export const calledCard = (page: Page, number: number) =>
   page.getByRole('group', {name: `Queue card #${number}`, exact: true});
-
-/** Drums on one spot for half a second, hitting whatever comes to lie there. The page keeps the time, which a busy machine cannot stretch. */
-export async function drumOn(target: Locator) {
-  await target.tap({trial: true});
-  await target.evaluate(async element => {
-    const {x, y, width, height} = element.getBoundingClientRect();
-    const until = performance.now() + 500;
-    do {
-      document.elementFromPoint(x + width / 2, y + height / 2).click();
-      await new Promise(resolve => setTimeout(resolve, 40));
-    } while (performance.now() < until);
-  });
-}
 
 export async function typeCode(page: Page, code: string) {
   await page.getByLabel('Type a code').fill(code);

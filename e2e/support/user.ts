@@ -48,3 +48,16 @@ export async function visit(page: Page, path: string) {
       ),
   );
 }
+
+/** Drums on one spot for half a second, hitting whatever comes to lie there. The page keeps the time, which a busy machine cannot stretch. */
+export async function drumOn(target: Locator, mostTaps = Infinity) {
+  await target.tap({trial: true});
+  await target.evaluate(async (element, left) => {
+    const {x, y, width, height} = element.getBoundingClientRect();
+    const until = performance.now() + 500;
+    do {
+      document.elementFromPoint(x + width / 2, y + height / 2).click();
+      await new Promise(resolve => setTimeout(resolve, 40));
+    } while (--left > 0 && performance.now() < until);
+  }, mostTaps);
+}

@@ -108,7 +108,7 @@ export const card = defineTexts({
   },
   day_ended: {
     en: 'This booth has finished for the day',
-    th: 'บูทนี้ปิดแล้วสำหรับวันนี้',
+    th: 'บูทนี้หมดเวลาให้บริการของวันแล้ว',
     ja: 'このブースは当日の受付を終えました',
     'zh-Hans': '此摊位当天已收摊',
     'zh-Hant': '此攤位當天已收攤',

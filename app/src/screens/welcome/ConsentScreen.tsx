@@ -1,7 +1,9 @@
 import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {ageDeclined, noticeAccepted} from '../../../data/preferences/slice';
 import {useAppDispatch} from '../../../store/hooks';
 import {useHardwareBack} from '../../hooks/useHardwareBack';
+import {useSteady} from '../../hooks/useSteady';
 import {useText} from '../../hooks/useText';
 import {Button, CheckRow, Sheet, Strip} from '../../ui';
 import {AnalyticsSwitch} from './parts/AnalyticsSwitch';
@@ -14,6 +16,8 @@ export function ConsentScreen({onBack}: {onBack(): void}) {
   const [adult, setAdult] = useState(false);
   const [accepted, setAccepted] = useState(false);
   const [sheet, setSheet] = useState<'notice' | 'underage' | null>(null);
+  // The second half of a double tap must neither give consent nor lock the app.
+  const steady = useSteady(String(sheet));
   useHardwareBack(onBack);
 
   return (
@@ -46,7 +50,9 @@ export function ConsentScreen({onBack}: {onBack(): void}) {
         label={t('welcome.readNotice')}
         onPress={() => setSheet('notice')}
       />
-      <AnalyticsSwitch />
+      <View collapsable={false} style={!steady && styles.shifting}>
+        <AnalyticsSwitch />
+      </View>
       <Button
         kind="plain"
         tone="neutral"
@@ -62,6 +68,7 @@ export function ConsentScreen({onBack}: {onBack(): void}) {
           confirm={{
             label: t('welcome.underageConfirm'),
             tone: 'urgent',
+            disabled: !steady,
             onPress: () => dispatch(ageDeclined()),
           }}>
           <Strip text={t('welcome.underageWarning')} />
@@ -70,3 +77,5 @@ export function ConsentScreen({onBack}: {onBack(): void}) {
     </Step>
   );
 }
+
+const styles = StyleSheet.create({shifting: {pointerEvents: 'none'}});

@@ -5,7 +5,7 @@ import {
 } from '../../../../data/catalogue/hooks';
 import {useText} from '../../../hooks/useText';
 
-/** Who a queue is for, and where. A card outlasts a booth that the organiser removes. */
+/** Who a queue is for, and where. A card can arrive before the catalogue that lists its booth. */
 export function useCardPlace(boothId: string) {
   const {t, local, nameOf} = useText();
   const booth = useBooth(boothId);

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useConsole} from '../../../../data/staff/hooks';
+import {useSteady} from '../../../hooks/useSteady';
 import {useText} from '../../../hooks/useText';
 import {space} from '../../../theme';
 import {
@@ -19,7 +20,6 @@ import {LastNumberSheet} from './LastNumberSheet';
 import {LineCard} from './LineCard';
 import {QueueControls, type SheetName} from './QueueControls';
 import {ServeSheet} from './ServeSheet';
-import {useSteady} from './useSteady';
 import {useUnserved} from './useUnserved';
 
 const SHEETS = {

@@ -1,11 +1,11 @@
 import type {QueueState} from '@companion/core';
 import {useConfigureQueueMutation} from '../../../../data/staff/api';
 import {useAction} from '../../../hooks/useAction';
+import {useSteady} from '../../../hooks/useSteady';
 import {useText} from '../../../hooks/useText';
 import {Button, Sheet, Text, TextField} from '../../../ui';
 import {SheetFailure} from './SheetFailure';
 import {useNumberField} from './useNumberField';
-import {useSteady} from './useSteady';
 
 interface Props {
   queue: QueueState;

@@ -7,8 +7,8 @@ import {
 } from '../../../../data/staff/api';
 import {buzz} from '../../../device/buzz';
 import {useAction} from '../../../hooks/useAction';
+import {useSteady} from '../../../hooks/useSteady';
 import {useText} from '../../../hooks/useText';
-import {useSteady} from './useSteady';
 
 interface Call {
   from: number;
