@@ -37,10 +37,11 @@ export async function createApp(
   });
   app.decorateRequest('subject', '');
 
-  // Many clients label every write as JSON, even one without a body.
+  // Clients put all kinds of label on a write, even on one without a body.
   const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
   app.addContentTypeParser<string>(
-    'application/json',
+    '*',
     {parseAs: 'string'},
     (request, body, done) =>
       body === '' ? done(null) : parseJson(request, body, done),
