@@ -22,7 +22,19 @@ export async function createApp(
 ): Promise<FastifyInstance> {
   const app: FastifyInstance = fastify({
     ...(settings.tls && {https: settings.tls}),
-    logger: {level: settings.logLevel},
+    logger: {
+      level: settings.logLevel,
+      hooks: {
+        // The compressor reports each phone that loses its signal during a reply.
+        logMethod(entry, write) {
+          if (!(
+            entry[0] instanceof Error && entry[0].message === 'premature close'
+          )) {
+            write.apply(this, entry);
+          }
+        },
+      },
+    },
     logController: new LogController({disableRequestLogging: true}),
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: 30_000,
