@@ -53,7 +53,6 @@ export async function planTour(show) {
         map: '/map',
         route: '/booth/E-03',
         tickets: '/tickets',
-        ticket: `/ticket/${(await attendee.myTickets())[0].id}`,
         waiting: `/card/${waiting.id}`,
         near: `/card/${near.id}`,
         called: `/card/${called.id}`,

@@ -57,13 +57,6 @@ export const tickets = defineTexts({
     'zh-Hans': '门票二维码',
     'zh-Hant': '門票 QR 碼',
   },
-  fullScreen: {
-    en: 'Show full screen',
-    th: 'แสดงเต็มจอ',
-    ja: '全画面で表示',
-    'zh-Hans': '全屏显示',
-    'zh-Hant': '全螢幕顯示',
-  },
   none: {
     en: 'No ticket linked to this account',
     th: 'ไม่มีบัตรเข้างานที่ผูกกับบัญชีนี้',

@@ -18,7 +18,6 @@ import {RallyScanScreen} from '../screens/rally/RallyScanScreen';
 import {ConsoleScreen} from '../screens/staff/ConsoleScreen';
 import {NowServingScreen} from '../screens/staff/NowServingScreen';
 import {StaffScanScreen} from '../screens/staff/StaffScanScreen';
-import {TicketScreen} from '../screens/tickets/TicketScreen';
 import {SignInScreen} from '../screens/welcome/SignInScreen';
 import {useColors} from '../theme';
 import {linking, openHeldLink} from './links';
@@ -74,7 +73,6 @@ export function Navigation() {
         <Stack.Screen name="Circle" component={CircleScreen} />
         <Stack.Screen name="BoothMap" component={BoothMapScreen} />
         <Stack.Screen name="QueueCard" component={QueueCardScreen} />
-        <Stack.Screen name="Ticket" component={TicketScreen} />
         <Stack.Screen name="Console" component={ConsoleScreen} />
         <Stack.Screen name="NowServing" component={NowServingScreen} />
         <Stack.Screen name="StaffScan" component={StaffScanScreen} />

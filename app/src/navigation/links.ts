@@ -77,7 +77,6 @@ export const linking: LinkingOptions<StackParams> = {
       BoothMap: 'booth/:code',
 
       QueueCard: 'card/:cardId',
-      Ticket: 'ticket/:ticketId',
 
       Console: 'console',
       NowServing: 'now-serving/:boothId',

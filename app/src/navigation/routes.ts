@@ -22,7 +22,6 @@ export type StackParams = {
   BoothMap: {code: string};
 
   QueueCard: {cardId: string};
-  Ticket: {ticketId: string};
 
   Console: {boothId?: string} | undefined;
   NowServing: {boothId: string};

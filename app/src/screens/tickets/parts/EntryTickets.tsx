@@ -1,21 +1,15 @@
 import type {Ticket} from '@companion/core';
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useText} from '../../../hooks/useText';
 import {space} from '../../../theme';
-import {Chip, ChipRow, Touchable} from '../../../ui';
+import {Chip, ChipRow} from '../../../ui';
 import {TicketPass} from './TicketPass';
-
-const QR_SIZE = 200;
 
 /**
  * One QR at a time, which changes only at a tap: otherwise the gate's scanner,
  * still pointed at the phone, would use up the next ticket too.
  */
 export function EntryTickets({tickets}: {tickets: Ticket[]}) {
-  const {t} = useText();
-  const navigation = useNavigation();
   const [chosenId, choose] = useState(
     tickets.find(({status}) => status === 'valid')?.id,
   );
@@ -38,11 +32,7 @@ export function EntryTickets({tickets}: {tickets: Ticket[]}) {
             </ChipRow>
           </View>
         )}
-        <Touchable
-          accessibilityHint={t('tickets.fullScreen')}
-          onPress={() => navigation.navigate('Ticket', {ticketId: shown.id})}>
-          <TicketPass ticket={shown} qrSize={QR_SIZE} expandable />
-        </Touchable>
+        <TicketPass ticket={shown} />
       </>
     )
   );

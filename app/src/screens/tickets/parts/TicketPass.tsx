@@ -1,12 +1,14 @@
 import type {Ticket} from '@companion/core';
-import {View} from 'react-native';
+import clamp from 'lodash/clamp';
+import {useWindowDimensions, View} from 'react-native';
 import {selectUser} from '../../../../data/account/slice';
 import {useCatalogue} from '../../../../data/catalogue/hooks';
 import {useAppSelector} from '../../../../store/hooks';
 import {useBrightScreen} from '../../../hooks/useBrightScreen';
 import {useMoment} from '../../../hooks/useMoment';
 import {useText} from '../../../hooks/useText';
-import {Icon, Pass, PassCode, Text} from '../../../ui';
+import {space} from '../../../theme';
+import {Pass, PassCode, Text} from '../../../ui';
 
 const LOOKS = {
   valid: {icon: 'check-decagram', tone: 'go', loud: true},
@@ -14,18 +16,16 @@ const LOOKS = {
   void: {icon: 'cancel', tone: 'urgent'},
 } as const;
 
-interface Props {
-  ticket: Ticket;
-  qrSize: number;
-  /** Shows that a tap fills the screen. */
-  expandable?: boolean;
-}
+/** The status bar, the header, the top of the pass and the tabs. */
+const AROUND_THE_QR = 360;
+const SMALLEST_QR = 200;
 
-export function TicketPass({
-  ticket: {code, type, status, usedAt},
-  qrSize,
-  expandable,
-}: Props) {
+/** With the largest QR that fits the screen. */
+export function TicketPass({ticket}: {ticket: Ticket}) {
+  const {code, type, status, usedAt} = ticket;
+  const {width, height} = useWindowDimensions();
+  const widest = width - 2 * (space.margin + space.lg);
+  const qrSize = clamp(height - AROUND_THE_QR, SMALLEST_QR, widest);
   const {t, local} = useText();
   const moment = useMoment();
   const holder = useAppSelector(state => selectUser(state)?.displayName);
@@ -37,19 +37,11 @@ export function TicketPass({
       {...LOOKS[status]}
       title={t(`tickets.${status}`)}
       aside={
-        <>
-          {usedAt && (
-            <Text variant="label" ink="quiet" maxFontSizeMultiplier={1.3}>
-              {moment(usedAt)}
-            </Text>
-          )}
-          {expandable && (
-            <Icon
-              name="arrow-expand"
-              ink={status === 'valid' ? 'onFill' : 'quiet'}
-            />
-          )}
-        </>
+        usedAt && (
+          <Text variant="label" ink="quiet" maxFontSizeMultiplier={1.3}>
+            {moment(usedAt)}
+          </Text>
+        )
       }
       stub={
         <>
