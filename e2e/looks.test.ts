@@ -6,6 +6,8 @@ import {planTour} from './support/tour';
 import {visit} from './support/user';
 import {useShow} from './support/useShow';
 
+const LONGEST_ANIMATION_MS = 800;
+
 const show = useShow();
 let tour;
 beforeAll(async () => {
@@ -79,6 +81,7 @@ test.each(looks)(
           expect.soft(await seriousViolations(page), name).toEqual([]);
         }
         if (everyLook) {
+          await page.waitForTimeout(LONGEST_ANIMATION_MS);
           await page.screenshot({
             path: join(
               import.meta.dirname,

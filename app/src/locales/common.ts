@@ -74,7 +74,7 @@ export const common = defineTexts({
   boothConsole: {
     en: 'Booth Console',
     th: 'จัดการคิวบูท',
-    ja: 'ブースコンソール',
+    ja: 'ブース管理',
     'zh-Hans': '摊位控制台',
     'zh-Hant': '攤位控制台',
   },

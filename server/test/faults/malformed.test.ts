@@ -139,8 +139,16 @@ describe.each(engines)('on $engine', ({newDatabase}) => {
   test('a write labelled as a form, as curl sends it, is understood', async () => {
     const {id, staff} = await openLine(venue, 0);
     const type = 'application/x-www-form-urlencoded';
-    expect(await send(routes.joinQueue, staff, {id, type, body: ''})).toMatchObject({reply: {number: 1}});
-    expect(await send(routes.callNext, staff, {id, type, body: '{"expectedNowServing":0}'})).toMatchObject({reply: {nowServing: 1}});
+    expect(
+      await send(routes.joinQueue, staff, {id, type, body: ''}),
+    ).toMatchObject({reply: {number: 1}});
+    expect(
+      await send(routes.callNext, staff, {
+        id,
+        type,
+        body: '{"expectedNowServing":0}',
+      }),
+    ).toMatchObject({reply: {nowServing: 1}});
   });
 
   test('a malformed token is refused', async () => {
