@@ -56,7 +56,9 @@ export async function drumOn(target: Locator, mostTaps = Infinity) {
     const {x, y, width, height} = element.getBoundingClientRect();
     const until = performance.now() + 500;
     do {
-      document.elementFromPoint(x + width / 2, y + height / 2).click();
+      (
+        document.elementFromPoint(x + width / 2, y + height / 2) as HTMLElement
+      ).click();
       await new Promise(resolve => setTimeout(resolve, 40));
     } while (--left > 0 && performance.now() < until);
   }, mostTaps);
