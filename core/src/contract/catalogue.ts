@@ -17,7 +17,6 @@ const eventDaySchema = z.object({
   opensAt: instantSchema,
   closesAt: instantSchema,
 });
-export type EventDay = z.infer<typeof eventDaySchema>;
 
 const hallSchema = z.object({
   code: z.string(),

@@ -37,7 +37,6 @@ export const rallyProgressSchema = z.object({
   stamps: z.array(stampSchema),
   claims: z.array(claimSchema),
 });
-export type RallyProgress = z.infer<typeof rallyProgressSchema>;
 
 export const rallyRoutes = {
   rally: {
