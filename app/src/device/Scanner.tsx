@@ -1,5 +1,4 @@
-import {useSyncExternalStore} from 'react';
-import {AppState, View} from 'react-native';
+import {View} from 'react-native';
 import {
   Camera,
   useCameraDevice,
@@ -10,6 +9,7 @@ import {
   type TargetBarcodeFormat,
 } from 'react-native-vision-camera-barcode-scanner';
 import type {CameraAccess, ScannerProps} from './types';
+import {useIsForeground} from './useIsForeground';
 
 // A new array would restart the camera.
 const FORMATS: TargetBarcodeFormat[] = ['qr-code'];
@@ -20,11 +20,6 @@ const STATUSES = {
   denied: 'denied',
   restricted: 'denied',
 } as const;
-
-function onAppState(handler: () => void) {
-  const subscription = AppState.addEventListener('change', handler);
-  return () => subscription.remove();
-}
 
 export function useCameraAccess(): CameraAccess {
   const {status, hasPermission, requestPermission} = useCameraPermission();
@@ -37,10 +32,7 @@ export function useCameraAccess(): CameraAccess {
 
 export function Scanner({active, onCode, style}: ScannerProps) {
   const device = useCameraDevice('back');
-  const appState = useSyncExternalStore(
-    onAppState,
-    () => AppState.currentState,
-  );
+  const inFront = useIsForeground();
   const output = useBarcodeScannerOutput({
     barcodeFormats: FORMATS,
     onBarcodeScanned([code]) {
@@ -57,7 +49,7 @@ export function Scanner({active, onCode, style}: ScannerProps) {
       device={device}
       // Android's default surface can be neither clipped nor faded.
       implementationMode="compatible"
-      isActive={active && appState === 'active'}
+      isActive={active && inFront}
       outputs={[output]}
     />
   ) : (

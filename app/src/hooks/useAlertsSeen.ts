@@ -1,6 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useSyncExternalStore} from 'react';
-import {AppState} from 'react-native';
+import {useEffect} from 'react';
 import {shallowEqual} from 'react-redux';
 import {isDue} from '../../data/alerts/due';
 import {dismissToastsTo} from '../../data/alerts/raise';
@@ -10,11 +9,7 @@ import {selectInbox} from '../../data/notifications/inboxSlice';
 import type {RootState} from '../../store';
 import {useAppSelector} from '../../store/hooks';
 import {randomId} from '../device/phone';
-
-function onAppMoved(notify: () => void) {
-  const subscription = AppState.addEventListener('change', notify);
-  return () => subscription.remove();
-}
+import {useIsForeground} from '../device/useIsForeground';
 
 /** Leaves out any that has yet to buzz. */
 const unreadIds = (state: RootState, targetId: string) =>
@@ -26,11 +21,8 @@ const unreadIds = (state: RootState, targetId: string) =>
 /** Looking at a card or a lot reads its notifications, and clears the toasts that lead to it. */
 export function useAlertsSeen(targetId: string) {
   const [markRead] = useMarkReadMutation();
-  const appState = useSyncExternalStore(
-    onAppMoved,
-    () => AppState.currentState,
-  );
-  const inView = useIsFocused() && appState === 'active';
+  const inFront = useIsForeground();
+  const inView = useIsFocused() && inFront;
   const isLive = useAppSelector(selectIsLive);
   const ids = useAppSelector(state => unreadIds(state, targetId), shallowEqual);
 
